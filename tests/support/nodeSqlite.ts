@@ -1,0 +1,55 @@
+import Database from 'better-sqlite3';
+import type { Repository } from '@/lib/ports';
+import { createSqliteRepository } from '@/lib/sqlite/repository';
+import type { KeyValueStore, SqlDriver } from '@/lib/sqlite/repository';
+
+export interface NodeDriver extends SqlDriver {
+  /** Also moves the log into the database file, which is then complete by itself. */
+  close(): void;
+}
+
+/** better-sqlite3 in the shape of expo-sqlite's database. */
+export function openNodeDriver(file: string): NodeDriver {
+  const database = new Database(file, { timeout: 0 });
+  // As on a phone, so that the repository has to turn them on.
+  database.pragma('foreign_keys = OFF');
+
+  return {
+    execAsync: (sql) => attempt(() => void database.exec(sql)),
+    async prepareAsync(sql) {
+      const statement = await attempt(() => database.prepare(sql));
+      return {
+        async executeAsync(params) {
+          const result = await attempt(() =>
+            statement.reader ? statement.all(params) : statement.run(params),
+          );
+          return { getAllAsync: async () => (Array.isArray(result) ? result : []) };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
+    close: () => void database.close(),
+  };
+}
+
+/** Like expo-sqlite, it passes on an error's text and nothing else. */
+async function attempt<Result>(call: () => Result): Promise<Result> {
+  try {
+    return call();
+  } catch (error) {
+    throw new Error((error as Error).message);
+  }
+}
+
+/** AsyncStorage over a map that a test can look into. */
+export function createKeyValues(entries = new Map<string, string>()): KeyValueStore {
+  return {
+    getItem: async (key) => entries.get(key) ?? null,
+    setItem: async (key, value) => void entries.set(key, value),
+    removeItem: async (key) => void entries.delete(key),
+  };
+}
+
+export function createNodeRepository(file: string, keyValues = createKeyValues()): Repository {
+  return createSqliteRepository(async () => openNodeDriver(file), keyValues);
+}
