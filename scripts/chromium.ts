@@ -17,7 +17,7 @@ const USUAL_PLACES = [
 
 /** An installed Chrome or Chromium, so that nobody has to download another browser. */
 export function chromiumPath(): string | undefined {
-  const folders = process.env.PATH?.split(delimiter) ?? [];
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const onPath = folders.flatMap((folder) => COMMANDS.map((name) => join(folder, name)));
   const candidates = [process.env.CHROME_PATH, ...onPath, ...USUAL_PLACES, chromium.executablePath()];
   return candidates.find((path) => path && existsSync(path));
