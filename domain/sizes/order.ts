@@ -1,0 +1,38 @@
+import type { Id } from '../records';
+import { oncePerObject } from './memo';
+import { nameKey, sizeKey } from './sortKeys';
+
+export interface Labelled {
+  readonly id: Id;
+  readonly name: string;
+  readonly size: string | null;
+}
+
+const nameKeyOf = oncePerObject(({ name }: Labelled) => nameKey(name));
+const sizeKeyOf = oncePerObject(({ size }: Labelled) => sizeKey(size ?? ''));
+
+/** By name in the given language, then by the numbers of the size. No two items tie. */
+export function itemComparator(languageTag: string): (a: Labelled, b: Labelled) => number {
+  const collator = collatorFor(languageTag);
+  const alphabetically = (a: string, b: string): number => (a === b ? 0 : collator.compare(a, b));
+
+  return (a, b) =>
+    (a.name === b.name ? 0 : alphabetically(nameKeyOf(a), nameKeyOf(b))) ||
+    (a.size === b.size ? 0 : byCodeUnit(sizeKeyOf(a), sizeKeyOf(b))) ||
+    alphabetically(a.size ?? '', b.size ?? '') ||
+    alphabetically(a.name, b.name) ||
+    byCodeUnit(a.id, b.id);
+}
+
+function collatorFor(languageTag: string): Intl.Collator {
+  try {
+    return new Intl.Collator(languageTag);
+  } catch {
+    // Some systems report tags that Intl refuses, such as en-US@posix.
+    return new Intl.Collator('en');
+  }
+}
+
+function byCodeUnit(a: string, b: string): number {
+  return a < b ? -1 : a > b ? 1 : 0;
+}

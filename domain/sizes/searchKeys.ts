@@ -1,0 +1,26 @@
+import type { Item } from '../records';
+import { measuresIn, type Measure } from './measures';
+import { oncePerObject } from './memo';
+import { searchText } from './text';
+
+export interface SearchKeys {
+  /** Name, size and notes, each on its own line. */
+  readonly text: string;
+  /** Name and size on one line, as someone would type them. */
+  readonly title: string;
+  readonly measures: readonly Measure[];
+}
+
+export const searchKeysOf = oncePerObject((item: Item): SearchKeys => {
+  const name = searchText(item.name);
+  const size = searchText(item.size ?? '');
+  const text = `${name}\n${size}\n${searchText(item.notes ?? '')}`;
+  const sizeEnd = name.length + 1 + size.length;
+
+  // The numbers of a size are neighbours whatever stands between them: (Dia) 4mm (L) 50mm.
+  const measures = measuresIn(text).map((measure, index, all) => {
+    const followsInSize = measure.start < sizeEnd && (all[index - 1]?.start ?? 0) > name.length;
+    return followsInSize && !measure.isLinked ? { ...measure, isLinked: true } : measure;
+  });
+  return { text, title: `${name} ${size}`, measures };
+});
