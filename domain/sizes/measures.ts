@@ -1,9 +1,11 @@
-import { anySpelling, LABEL_AFTER, LABEL_BEFORE, type Label } from './labels';
-import { valueOf } from './values';
+import { anySpelling, LABEL_AFTER, LABEL_BEFORE, MILLIMETRE, type Label } from './labels';
+import { valueIfGrouped, valueOf } from './values';
 
 /** One number in a text, with its labels: the "M6" or the "40 mm" of "M6 x 40 mm". */
 export interface Measure {
   readonly value: number;
+  /** Set where a dot may group thousands instead. */
+  readonly valueIfGrouped: number | null;
   /** The number as it is written, and where. */
   readonly digits: string;
   readonly digitsStart: number;
@@ -18,12 +20,12 @@ export interface Measure {
 
 const DIGITS = /\d+(?:[.,/]\d+)*/g;
 const FRACTION_PART = /(?: ?- ?| )\d{1,2}\/\d{1,2}(?!\/?\d)/y;
-const LEADING_DOT = /(?:^|^ ?x|[\s(])\.$/;
-const PREFIX = new RegExp(`(?:^x?|[^a-zа-я]|(?=#))((${anySpelling(LABEL_BEFORE)})[.:]?[ -]?)$`);
+const LEADING_DOT = /(?:^|[\s(])x?\.$/;
+const PREFIX = new RegExp(`(?:(?:^|[^a-zа-я])x?|(?=#))((${anySpelling(LABEL_BEFORE)})[.:]?[ -]?)$`);
 /** Longer than any prefix, so that a word that is cut here is not taken for one. */
 const PREFIX_REACH = 12;
-// Neither the M of "4 M6 bolts" nor the apostrophe of "2x4's" is a unit.
-const NOT_A_SUFFIX = "[ -][a-z]\\d|'s\\b";
+// In "4 M6 bolts" and "93x230 Korn 120" the label is the next number's, and "2x4's" is a plural.
+const NOT_A_SUFFIX = "[ -][a-z]\\d| k[oö]rn(?:ung)? \\d|'s\\b";
 const WORD_END = '(?![a-zа-я])|(?=x(?![a-z]{2}))';
 const SUFFIX = new RegExp(
   `(?!${NOT_A_SUFFIX})[ -]?(?:(["'])|(${anySpelling(LABEL_AFTER)})(?:${WORD_END})\\.?)`,
@@ -66,6 +68,7 @@ function addRun(measures: Measure[], text: string, run: string, runStart: number
     const isFirst = digitsStart === firstDigit;
     measures.push({
       value: valueOf(member) ?? 0,
+      valueIfGrouped: !suffix || suffix === MILLIMETRE ? valueIfGrouped(member) : null,
       digits: member,
       digitsStart,
       prefix,

@@ -1,6 +1,13 @@
-/** Works a value out once for each object. Records are replaced on change, so it never goes stale. */
-export function oncePerObject<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const known = new WeakMap<Key, Value>();
+interface Store<Key, Value> {
+  get(key: Key): Value | undefined;
+  set(key: Key, value: Value): unknown;
+}
+
+/** Works each value out once. Give it a WeakMap where the keys are records, so that old ones are let go. */
+export function memoized<Key, Value>(
+  compute: (key: Key) => Value,
+  known: Store<Key, Value> = new Map(),
+): (key: Key) => Value {
   return (key) => {
     let value = known.get(key);
     if (value === undefined) {

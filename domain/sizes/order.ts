@@ -1,5 +1,5 @@
 import type { Id } from '../records';
-import { oncePerObject } from './memo';
+import { memoized } from './memo';
 import { nameKey, sizeKey } from './sortKeys';
 
 export interface Labelled {
@@ -8,17 +8,17 @@ export interface Labelled {
   readonly size: string | null;
 }
 
-const nameKeyOf = oncePerObject(({ name }: Labelled) => nameKey(name));
-const sizeKeyOf = oncePerObject(({ size }: Labelled) => sizeKey(size ?? ''));
-
 /** By name in the given language, then by the numbers of the size. No two items tie. */
 export function itemComparator(languageTag: string): (a: Labelled, b: Labelled) => number {
   const collator = collatorFor(languageTag);
+  // Keyed by text, since an inventory repeats its names and sizes.
+  const nameKeyOf = memoized(nameKey);
+  const sizeKeyOf = memoized(sizeKey);
   const alphabetically = (a: string, b: string): number => (a === b ? 0 : collator.compare(a, b));
 
   return (a, b) =>
-    (a.name === b.name ? 0 : alphabetically(nameKeyOf(a), nameKeyOf(b))) ||
-    (a.size === b.size ? 0 : byCodeUnit(sizeKeyOf(a), sizeKeyOf(b))) ||
+    (a.name === b.name ? 0 : alphabetically(nameKeyOf(a.name), nameKeyOf(b.name))) ||
+    (a.size === b.size ? 0 : byCodeUnit(sizeKeyOf(a.size), sizeKeyOf(b.size))) ||
     alphabetically(a.size ?? '', b.size ?? '') ||
     alphabetically(a.name, b.name) ||
     byCodeUnit(a.id, b.id);

@@ -16,10 +16,10 @@ export interface Query {
 
 const BETWEEN_WORDS = /[\s,;、/-]+/;
 // One or two letters that touch a number make a code with it, such as T25 or 18V.
-const LETTERS_BEFORE = /(?:^|[^a-z])([a-z]{1,2})$/;
+const LETTERS_BEFORE = /(^|[^a-z])([a-z]{1,2})$/;
 const LETTERS_AFTER = /^[a-wyz]{1,2}(?=x?(?![a-z]))/;
 /** A times sign, and the o that Ø folds to. */
-const NOT_A_CODE = ['x', 'o'];
+const NOT_A_CODE = /^(?:x?o$|x)/;
 const DANGLING = /^[x.]/;
 
 /** Reads search text. A number that is still being typed can be added as `last`. */
@@ -30,14 +30,14 @@ export function parseQuery(typed: string, last?: Wanted): Query {
 
   let gap = typed.slice(0, measures[0]?.start);
   measures.forEach((measure, index) => {
-    const touching = LETTERS_BEFORE.exec(gap)?.[1] ?? '';
-    words.push(gap.slice(0, gap.length - touching.length));
+    const before = codeLetters(gap);
+    words.push(gap.replace(LETTERS_BEFORE, '$1'));
 
     const next = measures[index + 1];
     gap = next?.isLinked ? '' : typed.slice(measure.end, next?.start);
     const after = LETTERS_AFTER.exec(gap)?.[0] ?? '';
     gap = gap.slice(after.length).replace(DANGLING, '');
-    wanted.push(wantedFor(measure, NOT_A_CODE.includes(touching) ? '' : touching, after));
+    wanted.push(wantedFor(measure, before, after));
   });
   words.push(gap);
   if (last) wanted.push(last);
@@ -53,12 +53,25 @@ function wantedFor(typed: Measure, lettersBefore: string, lettersAfter: string):
   return {
     isLinked: typed.isLinked,
     accepts: (measure, text) =>
-      measure.value === typed.value &&
+      sameValue(typed, measure) &&
       agrees(typed.prefix, measure) &&
       agrees(typed.suffix, measure) &&
-      text.endsWith(lettersBefore, measure.start - gapAt(text, measure.start - 1)) &&
+      follows(lettersBefore, measure, text) &&
       text.startsWith(lettersAfter, measure.end + gapAt(text, measure.end)),
   };
+}
+
+function sameValue(a: Measure, b: Measure): boolean {
+  return a.value === b.value || a.valueIfGrouped === b.value || a.value === b.valueIfGrouped;
+}
+
+/** The letters that end a text and would make a code with the number after it. */
+export function codeLetters(text: string): string {
+  return LETTERS_BEFORE.exec(text)?.[2]?.replace(NOT_A_CODE, '') ?? '';
+}
+
+export function follows(letters: string, { start }: Measure, text: string): boolean {
+  return letters === '' || text.endsWith(letters, start - gapAt(text, start - 1));
 }
 
 function gapAt(text: string, index: number): number {

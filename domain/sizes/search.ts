@@ -28,7 +28,7 @@ export function searchItems(items: readonly Item[], query: string): SearchResult
     const keys = searchKeysOf(item);
     // Typed in a row, the name "Trim 1" and the size "1/2" read as one number, so titles count too.
     if (satisfies(keys, finished) || keys.title === typed) matches.push(item);
-    else if (satisfiesAny(keys, unfinished) || keys.title.startsWith(typed)) close.push(item);
+    else if (satisfiesAny(keys, unfinished) || beginsLiterally(keys, typed)) close.push(item);
   }
   return { matches, close };
 }
@@ -42,6 +42,10 @@ export function prepareSearch(item: Item): void {
 function finishedQuery(typed: string): Query {
   const query = parseQuery(typed);
   return query.words.length + query.chains.length > 0 ? query : { words: [typed], chains: [] };
+}
+
+function beginsLiterally({ title, size }: SearchKeys, typed: string): boolean {
+  return title.startsWith(typed) || size.startsWith(typed);
 }
 
 function satisfiesAny(keys: SearchKeys, queries: readonly Query[]): boolean {

@@ -1,6 +1,6 @@
 import type { Item } from '../records';
 import { measuresIn, type Measure } from './measures';
-import { oncePerObject } from './memo';
+import { memoized } from './memo';
 import { searchText } from './text';
 
 export interface SearchKeys {
@@ -8,10 +8,14 @@ export interface SearchKeys {
   readonly text: string;
   /** Name and size on one line, as someone would type them. */
   readonly title: string;
+  readonly size: string;
   readonly measures: readonly Measure[];
 }
 
-export const searchKeysOf = oncePerObject((item: Item): SearchKeys => {
+// An item is replaced whenever it changes, so its keys never go stale.
+export const searchKeysOf = memoized(keysOf, new WeakMap());
+
+function keysOf(item: Item): SearchKeys {
   const name = searchText(item.name);
   const size = searchText(item.size ?? '');
   const text = `${name}\n${size}\n${searchText(item.notes ?? '')}`;
@@ -22,5 +26,5 @@ export const searchKeysOf = oncePerObject((item: Item): SearchKeys => {
     const followsInSize = measure.start < sizeEnd && (all[index - 1]?.start ?? 0) > name.length;
     return followsInSize && !measure.isLinked ? { ...measure, isLinked: true } : measure;
   });
-  return { text, title: `${name} ${size}`, measures };
-});
+  return { text, title: `${name} ${size}`, size, measures };
+}

@@ -14,22 +14,21 @@ const KEY_PRECISION = 10_000;
 const LARGEST_KEY = 10 ** KEY_DIGITS - 1;
 /** The most that the sides of a sheet differ by. Beyond it, "1/2 x 10 ft" is a pipe. */
 const SHEET_PROPORTION = 3;
-// Nobody measures to a thousandth of a millimetre and ends on a zero: 2.500 mm is German for 2500.
-const DOTTED_THOUSANDS = /^[1-9]\d?\.\d\d0$/;
 const BETWEEN_FEET_AND_INCHES = /^ ?-? ?$/;
 
 /** The name with its numbers at a fixed width, so that any collator orders them by value. */
 export function nameKey(name: string): string {
   const text = plainText(name);
   const measures = measuresIn(text);
+  if (measures.length === 0) return text;
   let key = '';
   for (const { lead, value } of magnitudesOf(text, measures)) key += lead + fixedWidth(value);
   return key + text.slice(measures[measures.length - 1]?.end);
 }
 
 /** The size's numbers alone, which order as text. */
-export function sizeKey(size: string): string {
-  const text = plainText(size);
+export function sizeKey(size: string | null): string {
+  const text = plainText(size ?? '');
   let key = '';
   for (const { value } of magnitudesOf(text, measuresIn(text))) key += fixedWidth(value);
   return key;
@@ -60,8 +59,8 @@ function addsInches(previous: Measure, gap: string, { suffix }: Measure): boolea
   return previous.suffix === FOOT && isInches && BETWEEN_FEET_AND_INCHES.test(gap);
 }
 
-function scaled({ value, digits }: Measure, unit: Label | undefined): number {
-  if (unit === MILLIMETRE && DOTTED_THOUSANDS.test(digits)) return value * 1000;
+function scaled({ value, valueIfGrouped }: Measure, unit: Label | undefined): number {
+  if (unit === MILLIMETRE && valueIfGrouped !== null) return valueIfGrouped;
   return value * (unit?.scale ?? 1);
 }
 

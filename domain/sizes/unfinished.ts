@@ -1,18 +1,27 @@
 import { LABELS, type Label } from './labels';
 import { measuresIn, type Measure } from './measures';
-import { agrees, parseQuery, type Query, type Wanted } from './query';
+import { memoized } from './memo';
+import { agrees, codeLetters, follows, parseQuery, type Query, type Wanted } from './query';
 import { spellingsOf } from './values';
 
 /** On its way to 1-3/16, "1-3/1" reads as three numbers, and a fourth may be linked to them. */
 const LAST_NUMBERS = 4;
 const LAST_WORD = /[^\s\d]+$/;
+const KANA_VOICING_MARKS = ['\u3099', '\u309a'];
 const NOT_PART_OF_A_NUMBER = /[^\d., /-]/;
 
 /** The queries that the text may be on its way to. Only its end can be unfinished. */
 export function unfinishedQueries(typed: string): Query[] {
   const measures = measuresIn(typed).slice(-LAST_NUMBERS);
   const numbers = measures.flatMap((measure, index) => endingInNumber(typed, measure, measures[index - 1]));
-  return [...numbers, ...endingInWord(typed, measures[measures.length - 1])];
+  const respelled = nextForms(typed.slice(-1)).map((form) => parseQuery(typed.slice(0, -1) + form));
+  return [...numbers, ...respelled, ...endingInWord(typed, measures[measures.length - 1])];
+}
+
+/** What one more key can turn a character into: ' into ", or シ into ジ. */
+function nextForms(character: string): string[] {
+  if (character === "'") return ['"'];
+  return KANA_VOICING_MARKS.map((mark) => (character + mark).normalize()).filter((form) => form.length === 1);
 }
 
 /** From this number on, the text may be the start of a longer number or of its label. */
@@ -23,12 +32,15 @@ function endingInNumber(typed: string, begun: Measure, previous: Measure | undef
   if (labels.length === 0 && NOT_PART_OF_A_NUMBER.test(tail)) return [];
 
   const isBegun = numberBegunBy(tail);
+  const letters = begun.isLinked ? '' : codeLetters(typed.slice(previous?.end, begun.start));
   const last: Wanted = {
     isLinked: begun.isLinked,
     accepts: (measure, text) =>
       agrees(begun.prefix, measure) &&
+      follows(letters, measure, text) &&
       (text.startsWith(tail, measure.digitsStart) ||
         isBegun(measure.value) ||
+        (measure.valueIfGrouped !== null && isBegun(measure.valueIfGrouped)) ||
         (measure.value === begun.value && labels.some((label) => agrees(label, measure)))),
   };
   const headEnd = begun.isLinked && previous ? previous.end : begun.start;
@@ -64,13 +76,5 @@ function labelsBegunBy(text: string, side: 'before' | 'after'): Label[] {
 
 /** Remembers its answers, since an inventory repeats a few values many times. */
 function numberBegunBy(text: string): (value: number) => boolean {
-  const answers = new Map<number, boolean>();
-  return (value) => {
-    let answer = answers.get(value);
-    if (answer === undefined) {
-      answer = spellingsOf(value).some((spelling) => spelling.startsWith(text));
-      answers.set(value, answer);
-    }
-    return answer;
-  };
+  return memoized((value: number) => spellingsOf(value).some((spelling) => spelling.startsWith(text)));
 }

@@ -1,4 +1,6 @@
 const THOUSANDS = /^[1-9]\d{0,2},\d{3}(?:\.\d+)?$/;
+// Decimals seldom end in a zero, while timber lengths nearly always do.
+const DOTTED_THOUSANDS = /^[1-9]\d?\.\d\d0$/;
 const DECIMAL_COMMA = /^\d+,\d+$/;
 // The whole part is set off by a space, a hyphen or, in British lists, a dot.
 const FRACTION = /^(?:(\d{1,3})(?:\.| ?- ?| ))?(\d{1,2})\/(\d{1,2})$/;
@@ -21,6 +23,11 @@ function valueOfFraction(digits: string): number | null {
   if (!DENOMINATORS.includes(denominator) || (whole && numerator >= denominator)) return null;
   // One division, so that the result is the very float that the decimal spelling gives.
   return (Number(whole ?? 0) * denominator + numerator) / denominator;
+}
+
+/** The other reading of digits such as 2.500, which is German for 2500. */
+export function valueIfGrouped(digits: string): number | null {
+  return DOTTED_THOUSANDS.test(digits) ? Number(digits.replace('.', '')) : null;
 }
 
 /** The usual ways to type a value. */

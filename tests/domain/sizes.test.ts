@@ -1,0 +1,214 @@
+import * as fc from 'fast-check';
+import type { Item } from '@/domain/records';
+import { sameName, sameNameAndSize, sameUnit } from '@/domain/sizes/identity';
+import { itemComparator } from '@/domain/sizes/order';
+import { searchItems } from '@/domain/sizes/search';
+import { labelledItem } from '../cases/labelledItem';
+
+const SEEDED = { seed: 7, numRuns: 500 };
+
+function verdict(item: Item, query: string) {
+  const { matches, close } = searchItems([item], query);
+  return matches.length > 0 ? 'match' : close.length > 0 ? 'close' : 'none';
+}
+
+describe('search', () => {
+  const MATCHES = [
+    ['Équerre 40', '', 'équerre'],
+    ['Саморез 4х30', '', 'саморез 4x30'],
+    ['Holzschraube', 'M 6 x 40', 'schraube m6x40'],
+    ['Rundstab weiß', 'Ø 8 mm', 'weiss ø8'],
+    ['Søm', '2,8x65', 'som 2.8'],
+    ['木ネジ', '４．２×７５㎜', 'ねじ75ミリ'],
+    ['Wood screw', '4x40 mm', 'screw '],
+    ['Wood screw', '4x40 mm', '4x40 wood'],
+    ['Wood screw', '(Dia) 4mm (L) 50mm', '4x50'],
+    ['Wood screw', '#8 3/4"', 'no. 8 .75 inch'],
+    ['Wood screw', '8 x 1.1/4"', '1 1/4'],
+    ['Wood screw', '1.25 in', '1-1/4"'],
+    ['Wood screw', '1-3/16"', '1.1875'],
+    ['Wood screw', '1.1875', '1-3/16'],
+    ['Hex bolt', '1/4-20 x 2"', "1/4-20 2''"],
+    ['Stud', '2-in x 4-in x 8-ft', '2 by 4 8 feet'],
+    ['Stud', '2inx4inx8ft', '2"x4"x8\''],
+    ['Pine board 1x4', '910 mm', '1x4 910mm'],
+    ['Tasseau', '2\u202f400 mm', '2,400 millimetres'],
+    ['OSB', '2.500 x 1.250 mm', '2500x1250'],
+    ['Schleifbogen', '93x230 Korn 120', 'k120'],
+    ['スリムネジ', '3.3×65', 'ﾈｼﾞ'],
+    ['MDF', '12mm', '12 mdf'],
+    ['Sanding set', '80/120/240 grit', 'p120'],
+    ['Schleifpapier', 'Körnung 120', '120 grit'],
+    ['Glue', '8 fl. oz.', '8 ounces'],
+    ['Self tapping screw', 'T-25', 'self-tapping, t25'],
+    ['Battery', '18 V', '18v'],
+    ['Painter’s tape', '100% paper', "painter's 100%"],
+    ['Trim 1', '1/2', 'trim 1 1/2'],
+  ];
+
+  test.each(MATCHES)('finds %s, %s by "%s"', (name, size, query) => {
+    expect(verdict(labelledItem(name, size), query)).toBe('match');
+  });
+
+  test.each(MATCHES)('keeps %s, %s in sight while "%s" is typed', (name, size, query) => {
+    const item = labelledItem(name, size);
+    const prefixes = Array.from(query, (_, index) => query.slice(0, index));
+    expect(prefixes.filter((prefix) => verdict(item, prefix) === 'none')).toEqual([]);
+  });
+
+  test.each([
+    ['38×89×1820', '18', 'close'],
+    ['1-1/4"', '1-1/', 'close'],
+    ['M60', 'M6', 'close'],
+    ['2.4mm', '2.4m', 'close'],
+    ['38×89×1820', '82', 'none'],
+    ['38×89×1820', '38x18', 'none'],
+    ['38×89×1820', '18 board', 'none'],
+    ['M6', '6mm', 'none'],
+    ['25.4 mm', '1 in', 'none'],
+    ['5', '5 l', 'none'],
+    ['25 mm', 'd25', 'none'],
+    ...['%', '_', '.*', 'b.ard', '\\', '[a-z]', '*', '-'].map((sign) => ['910 mm', sign, 'none']),
+  ])('judges a board of %s by "%s": %s', (size, query, expected) => {
+    expect(verdict(labelledItem('Board', size), query)).toBe(expected);
+  });
+
+  test('looks in the notes, but makes no chain of numbers that merely follow each other', () => {
+    const item = labelledItem('Varnish 1', '2', '4 coats, 6 hours apart. For the 2x8 shelf.');
+    expect(['shelf 2x8', '1x2', '2x4', '4x6'].map((query) => verdict(item, query))).toEqual([
+      'match',
+      'none',
+      'none',
+      'none',
+    ]);
+  });
+
+  test('keeps the given order, and the very same list for a blank query', () => {
+    const items = ['1820', '18 mm', '180', '18"'].map((size) => labelledItem('Board', size));
+    expect(searchItems(items, '18')).toEqual({ matches: [items[1], items[3]], close: [items[0], items[2]] });
+    expect(searchItems(items, ' \u3000').matches).toBe(items);
+  });
+});
+
+describe('order', () => {
+  function sortedBackwards(items: Item[], language = 'en') {
+    return [...items].reverse().sort(itemComparator(language));
+  }
+
+  test.each([
+    ['en', ['Bolt M4', 'bolt M6', 'Bolt M10']],
+    ['en', ['Ply 1/4', 'Ply ⅜', 'Ply 1/2', 'Ply 1.25', 'Ply 1.5', 'Ply 10']],
+    ['en', ['Stud 2x4', 'Stud 2 x 6', 'Stud 2×10']],
+    ['de', ['Öl', 'Pinsel', 'Zange']],
+    ['sv', ['Pensel', 'Zink', 'Ögla']],
+    ['en-US@posix', ['Awl', 'Équerre', 'File']],
+  ])('orders names in %s: %j', (language, names) => {
+    const items = names.map((name) => labelledItem(name));
+    expect(sortedBackwards(items, language)).toEqual(items);
+  });
+
+  test.each([
+    [[null, 'Large', 'Small', '2x4', '2x4x8']],
+    [['910 mm', '1820 mm', '2.500 mm']],
+    [["2'", '29"', '2\' 6"', '2\'-6 1/2"', "2'7", '2 ft 8 in', "3'"]],
+    [['250 ml', '0,75 l', '1 litre', '2.5L']],
+    [['500 g', '1 kg']],
+    [['500x300 mm', '60x40 cm', '1.2 x 2.4 m']],
+    [['38x63x2.4m', '38x63x3000mm', '47 x 50 x 1800']],
+    [["1/2 x 10'", '3/4" x 10\'', "2' x 4'", '4x8 ft']],
+  ])('orders sizes: %j', (sizes) => {
+    const items = sizes.map((size) => labelledItem('Board', size));
+    expect(sortedBackwards(items)).toEqual(items);
+  });
+
+  test('lets the size decide between names that differ only in case', () => {
+    const items = [labelledItem('Nail', '1"'), labelledItem('nail', '2"'), labelledItem('NAIL', '3"')];
+    expect(sortedBackwards(items)).toEqual(items);
+  });
+});
+
+describe('identity', () => {
+  test.each([
+    ['4 x 40 mm', '4×40MM', true],
+    ['1 1/4"', '1¼″', true],
+    ['', null, true],
+    ['1 1/4', '11/4', false],
+    ['1¼', '11/4', false],
+    ['4x40', '4x4', false],
+    ['4x40', null, false],
+  ])('sizes %s and %s are the same: %s', (a, b, expected) => {
+    expect(sameNameAndSize({ name: 'Wood screw', size: a }, { name: 'wood  Screw', size: b })).toBe(expected);
+  });
+
+  test('an accent makes another name, however it is encoded', () => {
+    expect(sameName({ name: 'Säge' }, { name: 'Sa\u0308ge' })).toBe(true);
+    expect(sameName({ name: 'Säge' }, { name: 'Sage' })).toBe(false);
+  });
+
+  test('units are the same whatever their case and width', () => {
+    expect(sameUnit('ＰＣＳ', 'pcs')).toBe(true);
+    expect(sameUnit('m', 'mm')).toBe(false);
+  });
+});
+
+describe('for any text', () => {
+  const sizeLike = fc.string({
+    unit: fc.constantFrom(...'1240 .,/-x×"\'#½mpaØ', 'mm', 'in', 'by'),
+    maxLength: 10,
+  });
+  const anyText = fc.oneof(sizeLike, sizeLike, fc.string({ unit: 'binary' }));
+  const anyItem = fc.tuple(anyText, anyText).map(([name, size]) => labelledItem(name, size));
+
+  test('an item is found by its name, by its size and by both', () => {
+    fc.assert(
+      fc.property(anyItem, (item) =>
+        [item.name, `${item.size}`, `${item.name} ${item.size}`].every(
+          (query) => verdict(item, query) === 'match',
+        ),
+      ),
+      SEEDED,
+    );
+  });
+
+  test('an item stays in sight while its size is typed', () => {
+    fc.assert(
+      fc.property(sizeLike, fc.nat(20), (size, typed) => {
+        return verdict(labelledItem('Board', size), size.slice(0, typed)) !== 'none';
+      }),
+      SEEDED,
+    );
+  });
+
+  test('no item is both a match and a close match', () => {
+    fc.assert(
+      fc.property(anyItem, anyText, (item, query) => {
+        const { matches, close } = searchItems([item], query);
+        return matches.length + close.length <= 1;
+      }),
+      SEEDED,
+    );
+  });
+
+  test('the order is total', () => {
+    const compare = itemComparator('en');
+    const namesakes = fc.tuple(fc.constantFrom('Bolt', 'bolt'), anyText).map((text) => labelledItem(...text));
+    fc.assert(
+      fc.property(fc.array(fc.oneof(anyItem, namesakes)), (items) =>
+        items
+          .sort(compare)
+          .every((a, index) => items.slice(index + 1).every((b) => compare(a, b) < 0 && compare(b, a) > 0)),
+      ),
+      SEEDED,
+    );
+  });
+
+  test.each(['9', '1x', '1,', '1/', '1-', '1 ', '½', 'a', ' #', '\u0323\u0301'])(
+    'copes with endless "%s"',
+    (piece) => {
+      const item = labelledItem('Board', '2x4', piece.repeat(10_000));
+      expect(verdict(item, piece.repeat(1_000_000))).toBe('none');
+      expect(verdict(item, `${piece.repeat(200)} oak`)).toBe('none');
+      expect(verdict(item, 'board 2x4')).toBe('match');
+    },
+  );
+});
