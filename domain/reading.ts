@@ -28,3 +28,14 @@ export function optional<T>(read: Reader<T>): Reader<T | null> {
     return !reading.ok && reading.problem.kind === 'empty' ? accept(null) : reading;
   };
 }
+
+/** For a field that offers a fixed set of options. */
+export function oneOf<T extends string>(options: readonly T[]): Reader<T> {
+  return (text) => {
+    const option = options.find((known) => known === text);
+    return option === undefined ? reject({ kind: 'empty' }) : accept(option);
+  };
+}
+
+/** For a field that is not typed, such as a photo's path. */
+export const readAsIs: Reader<string | null> = (text) => accept(text || null);

@@ -1,0 +1,51 @@
+import { createSelector } from '@reduxjs/toolkit';
+import type { Id, Item, Table } from '@/domain/records';
+import { sameName } from '@/domain/sizes/identity';
+import { itemComparator } from '@/domain/sizes/order';
+import { searchItems } from '@/domain/sizes/search';
+import { compareText, keepSorted } from '@/domain/sorting';
+import type { AppState } from '../store';
+
+const selectItems = (state: AppState): Table<Item> => state.records.items;
+
+export const selectItemComparator = createSelector((state: AppState) => state.languageTag, itemComparator);
+
+const selectNameSorter = createSelector(selectItemComparator, (compare) => keepSorted<Item>(compare));
+
+const selectRecencySorter = createSelector(selectItemComparator, (compare) =>
+  keepSorted<Item>((a, b) => compareText(b.updatedAt, a.updatedAt) || compare(a, b)),
+);
+
+export const selectItemsByName = createSelector(selectItems, selectNameSorter, (items, sort) =>
+  sort(items.values()),
+);
+
+const selectItemsByRecency = createSelector(selectItems, selectRecencySorter, (items, sort) =>
+  sort(items.values()),
+);
+
+const selectSearchResult = createSelector(
+  (state: AppState) =>
+    (state.settings.itemOrder === 'name' ? selectItemsByName : selectItemsByRecency)(state),
+  (state: AppState) => state.filters.query,
+  searchItems,
+);
+
+/** What the inventory shows, and how much the category filter keeps from it. */
+export const selectShelf = createSelector(
+  selectSearchResult,
+  (state: AppState) => state.filters.category,
+  (found, category) => {
+    if (category === 'all') return { ...found, hidden: 0 };
+    const matches = found.matches.filter((item) => item.category === category);
+    const close = found.close.filter((item) => item.category === category);
+    return { matches, close, hidden: found.matches.length - matches.length };
+  },
+);
+
+export const selectItem = (state: AppState, itemId: Id | undefined): Item | undefined =>
+  itemId === undefined ? undefined : state.records.items.get(itemId);
+
+export const selectOtherSizes = createSelector(selectItemsByName, selectItem, (items, item) =>
+  items.filter((other) => item !== undefined && other !== item && sameName(other, item)),
+);

@@ -1,0 +1,54 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { rowsOfProject } from '@/domain/lookups';
+import { materialsOf, readinessOf } from '@/domain/projects/materials';
+import type { Readiness } from '@/domain/projects/materials';
+import { compareProjects } from '@/domain/projects/projects';
+import { progressOf, stepsInOrder } from '@/domain/projects/steps';
+import type { Progress } from '@/domain/projects/steps';
+import { summaryOf } from '@/domain/projects/summary';
+import { photosNewestFirst } from '@/domain/projects/timeline';
+import type { Id, Project } from '@/domain/records';
+import type { AppState } from '../store';
+import { selectItemComparator } from './inventory';
+
+const givenId = (_: AppState, projectId: Id): Id => projectId;
+
+export const selectProject = (state: AppState, projectId: Id | undefined): Project | undefined =>
+  projectId === undefined ? undefined : state.records.projects.get(projectId);
+
+export const selectListedProjects = createSelector(
+  (state: AppState) => state.records.projects,
+  (state: AppState) => state.filters.status,
+  (projects, status) =>
+    [...projects.values()]
+      .filter((project) => status === 'all' || project.status === status)
+      .sort(compareProjects),
+);
+
+export const selectProgress = (state: AppState, projectId: Id): Progress =>
+  progressOf(rowsOfProject(state.records.steps, projectId));
+
+export const selectReadiness = (state: AppState, projectId: Id): Readiness =>
+  readinessOf(materialsOf(projectId, state.records));
+
+export const selectMaterials = createSelector(
+  (state: AppState) => state.records,
+  givenId,
+  selectItemComparator,
+  (records, projectId, compare) => materialsOf(projectId, records).sort((a, b) => compare(a.item, b.item)),
+);
+
+export const selectSummary = createSelector(
+  (state: AppState) => state.records.requirements,
+  givenId,
+  selectItemComparator,
+  (requirements, projectId, compare) => summaryOf(requirements, projectId).sort(compare),
+);
+
+export const selectSteps = createSelector((state: AppState) => state.records.steps, givenId, stepsInOrder);
+
+export const selectTimeline = createSelector(
+  (state: AppState) => state.records.progressPhotos,
+  givenId,
+  photosNewestFirst,
+);

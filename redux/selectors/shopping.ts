@@ -1,0 +1,37 @@
+import { createSelector } from '@reduxjs/toolkit';
+import { totalOf } from '@/domain/costs';
+import type { Id, Records } from '@/domain/records';
+import { aisleOrder, shoppingLineOf, shoppingLines } from '@/domain/shopping/list';
+import type { ShoppingLine } from '@/domain/shopping/list';
+import { purchasesAt } from '@/domain/shopping/restock';
+import { keepSorted } from '@/domain/sorting';
+import type { AppState } from '../store';
+import { selectItemComparator } from './inventory';
+
+const selectRecords = (state: AppState): Records => state.records;
+
+export const selectIncludePlanning = (state: AppState): boolean => state.settings.includePlanning;
+
+export const selectUnorderedLines = createSelector(selectRecords, selectIncludePlanning, shoppingLines);
+
+export const selectEstimate = createSelector(selectUnorderedLines, totalOf);
+
+const selectAisleSorter = createSelector(selectItemComparator, (compare) => keepSorted(aisleOrder(compare)));
+
+export const selectLines = createSelector(selectUnorderedLines, selectAisleSorter, (lines, sort) =>
+  sort(lines),
+);
+
+export const selectLine = (state: AppState, itemId: Id): ShoppingLine | undefined =>
+  shoppingLineOf(itemId, state.records, state.settings.includePlanning);
+
+export const selectStranded = createSelector(
+  selectRecords,
+  selectIncludePlanning,
+  (records, includePlanning) => purchasesAt('stranded', records, includePlanning),
+);
+
+export const selectLineCountWithPlanning = createSelector(
+  selectRecords,
+  (records) => shoppingLines(records, true).length,
+);

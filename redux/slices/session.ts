@@ -1,0 +1,26 @@
+import { createSlice } from '@reduxjs/toolkit';
+import type { PayloadAction } from '@reduxjs/toolkit';
+import type { Draft } from '@/domain/draft';
+import type { StorageFault, Stored } from '@/lib/ports';
+
+export type Obstacle = StorageFault | 'erase-unfinished';
+
+export type Session =
+  | { readonly phase: 'loading' }
+  | { readonly phase: 'ready'; readonly draft: Draft | null }
+  | { readonly phase: 'blocked'; readonly obstacle: Obstacle };
+
+export const sessionSlice = createSlice({
+  name: 'session',
+  initialState: { phase: 'loading' } as Session,
+  reducers: {
+    loading: (): Session => ({ phase: 'loading' }),
+    loaded: (_, action: PayloadAction<Stored>): Session => ({ phase: 'ready', draft: action.payload.draft }),
+    blocked: (_, action: PayloadAction<Obstacle>): Session => ({
+      phase: 'blocked',
+      obstacle: action.payload,
+    }),
+  },
+});
+
+export const { loading, loaded, blocked } = sessionSlice.actions;

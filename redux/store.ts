@@ -1,0 +1,55 @@
+import { combineReducers, configureStore } from '@reduxjs/toolkit';
+import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
+import type { Id, Instant, Records } from '@/domain/records';
+import type { Settings } from '@/domain/settings';
+import type { PhotoStore, Repository } from '@/lib/ports';
+import { createQueue } from './queue';
+import type { Enqueue } from './queue';
+import { filtersSlice } from './slices/filters';
+import type { Filters } from './slices/filters';
+import { recordsReducer } from './slices/records';
+import { sessionSlice } from './slices/session';
+import type { Session } from './slices/session';
+import { settingsSlice } from './slices/settings';
+
+export interface Services {
+  readonly repository: Repository;
+  readonly photos: PhotoStore;
+  readonly now: () => Instant;
+  readonly newId: () => Id;
+  /** The device's language, which decides the alphabet. */
+  readonly languageTag: string;
+}
+
+export interface AppState {
+  readonly session: Session;
+  readonly records: Records;
+  readonly settings: Settings;
+  readonly filters: Filters;
+  readonly languageTag: string;
+}
+
+type ThunkServices = Services & { readonly enqueue: Enqueue };
+export type AppDispatch = ThunkDispatch<AppState, ThunkServices, UnknownAction>;
+export type AppStore = Store<AppState> & { readonly dispatch: AppDispatch };
+export type Job<T = void> = ThunkAction<Promise<T>, AppState, ThunkServices, UnknownAction>;
+
+export function createAppStore(services: Services): AppStore {
+  return configureStore({
+    reducer: combineReducers({
+      session: sessionSlice.reducer,
+      records: recordsReducer,
+      settings: settingsSlice.reducer,
+      filters: filtersSlice.reducer,
+      languageTag: () => services.languageTag,
+    }),
+    middleware: (defaults) =>
+      defaults({
+        thunk: { extraArgument: { ...services, enqueue: createQueue() } },
+        // The tables are maps, and too large to be checked on every action.
+        serializableCheck: false,
+        immutableCheck: false,
+      }),
+    devTools: false,
+  });
+}
