@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import { Touchable } from '../controls/Touchable';
+import { usePressSpring } from '../controls/usePressSpring';
+
+const GROUNDS = { outlined: 'bg-page', filled: 'bg-panel', raised: 'bg-panel shadow-raised' };
+
+interface Props {
+  label: string;
+  onPress: () => unknown;
+  ground?: keyof typeof GROUNDS;
+  /** Its detail is open beside the list. */
+  selected?: boolean;
+  /** Controls that share the card stand beside its button, never inside it. */
+  before?: ReactNode;
+  after?: ReactNode;
+  children: ReactNode;
+}
+
+export function Card({
+  label,
+  onPress,
+  ground = 'outlined',
+  selected,
+  before,
+  after,
+  children,
+}: Props): ReactNode {
+  const spring = usePressSpring(0.98);
+  return (
+    <Animated.View style={spring.style}>
+      <View
+        className={`mb-2.5 flex-row rounded-card border ${GROUNDS[ground]} ${selected ? 'border-ink' : 'border-hairline'}`}
+      >
+        {before}
+        <Touchable
+          label={label}
+          onPress={onPress}
+          className={`flex-1 justify-center rounded-card py-3 ${before ? '' : 'pl-3'} ${after ? '' : 'pr-3'}`}
+          {...spring.handlers}
+        >
+          {children}
+        </Touchable>
+        {after}
+      </View>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Touchable } from './Touchable';
+import type { TouchableProps } from './Touchable';
+import { Txt } from './Txt';
+
+interface Props extends Omit<TouchableProps, 'children'> {
+  /** What is shown, where that is not the label. */
+  text?: string;
+  filled?: boolean;
+}
+
+export function Chip({ text, filled = false, className = '', ...touchable }: Props): ReactNode {
+  return (
+    <Touchable className={`justify-center rounded-full ${className}`} {...touchable}>
+      <View
+        className={`min-h-9 items-center justify-center rounded-full px-2.5 ${filled ? 'bg-action' : 'bg-panel'}`}
+      >
+        <Txt look="chip" tone={filled ? 'on-action' : 'ink'}>
+          {text ?? touchable.label}
+        </Txt>
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { TextBox, VERBATIM } from './TextBox';
+
+interface Props {
+  value: string;
+  onChange: (query: string) => void;
+  onFocus?: () => void;
+}
+
+export function SearchBox({ value, onChange, onFocus }: Props): ReactNode {
+  return (
+    <View className="justify-center">
+      <TextBox
+        label="Search"
+        placeholder="Search name, size or notes"
+        enterKeyHint="search"
+        value={value}
+        onChangeText={onChange}
+        onFocus={onFocus}
+        className="border border-hairline bg-panel pl-10 pr-touch focus:border-ink web:outline-none"
+        {...VERBATIM}
+      />
+      <View className="pointer-events-none absolute left-3">
+        <Icon name="search" size={18} tone="muted" />
+      </View>
+      {value !== '' && (
+        <IconButton
+          label="Clear"
+          icon="x"
+          tone="muted"
+          className="absolute right-0"
+          onPress={() => onChange('')}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ComponentRef, ReactNode, Ref } from 'react';
+import { TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import { usePalette } from '../layout/palette';
+
+export type TextBoxHandle = ComponentRef<typeof TextInput>;
+
+export interface TextBoxProps extends TextInputProps {
+  /** The accessible name. */
+  label: string;
+  ref?: Ref<TextBoxHandle>;
+}
+
+/** For sizes, units and searches, which autocorrect would turn into something else. */
+export const VERBATIM = { autoCorrect: false, spellCheck: false, autoCapitalize: 'none' } as const;
+
+export const NUMERIC = { ...VERBATIM, inputMode: 'decimal', selectTextOnFocus: true } as const;
+
+export function TextBox({ label, className = '', ...input }: TextBoxProps): ReactNode {
+  return (
+    <TextInput
+      aria-label={label}
+      autoComplete="off"
+      // Without it, the iPhone's number pad has no key that closes it.
+      enterKeyHint={input.multiline ? undefined : 'done'}
+      // react-native-web knows `submitBehavior` by its older name only.
+      blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
+      placeholderTextColor={usePalette().muted}
+      className={`min-h-touch min-w-0 rounded-field font-medium text-16 text-ink ${className}`}
+      {...input}
+    />
+  );
+}

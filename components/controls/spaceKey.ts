@@ -1,0 +1,4 @@
+/** Phones activate a focused control themselves. */
+export function spaceKey(_press: () => void): object {
+  return {};
+}

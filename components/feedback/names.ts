@@ -1,0 +1,52 @@
+import type { Readiness } from '@/domain/projects/materials';
+import type { Category, DecimalText, Item, Status } from '@/domain/records';
+import type { NumberText } from './numberText';
+
+export const CATEGORY_NAMES: Readonly<Record<Category, string>> = {
+  lumber: 'Lumber',
+  fasteners: 'Fasteners',
+  paint: 'Paint',
+  tools: 'Tools',
+  other: 'Other',
+};
+
+export const STATUS_NAMES: Readonly<Record<Status, string>> = {
+  planning: 'Planning',
+  active: 'Active',
+  completed: 'Completed',
+};
+
+/** Name and size together are what identifies an item to a person. */
+export function nameAndSize({ name, size }: { name: string; size: string | null }): string {
+  return size === null ? name : `${name} ${size}`;
+}
+
+export function titlesOf(projects: readonly { title: string }[]): string {
+  return projects.map((project) => project.title).join(', ');
+}
+
+export function countOf(count: number, noun: string, plural = `${noun}s`): string {
+  return `${count} ${count === 1 ? noun : plural}`;
+}
+
+/** The first few, and how many more there are. */
+export function someOf(phrases: readonly string[], most = 3): string {
+  const shown = phrases.slice(0, most).join(', ');
+  return phrases.length > most ? `${shown} and ${phrases.length - most} more` : shown;
+}
+
+/** Such as "3 pcs of Pine board 910 mm, 1 can of Fence paint and 2 more". */
+export function quantitiesText(
+  lines: readonly { item: Item; quantity: DecimalText }[],
+  numbers: NumberText,
+  most?: number,
+): string {
+  const phrases = lines.map(
+    ({ item, quantity }) => `${numbers.amount(quantity, item.unit)} of ${nameAndSize(item)}`,
+  );
+  return someOf(phrases, most);
+}
+
+export function readinessText({ inStock, total }: Readiness): string {
+  return total === 0 ? 'No materials' : `${inStock} of ${countOf(total, 'material')} in stock`;
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../controls/IconButton';
+import { Txt } from '../controls/Txt';
+
+export interface HeaderProps {
+  title: string;
+  onBack?: () => unknown;
+  actions?: ReactNode;
+}
+
+export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
+  return (
+    <View
+      className={`min-h-14 flex-row items-center border-b border-hairline pr-2 ${onBack ? 'pl-1' : 'pl-gutter'}`}
+    >
+      {onBack && <IconButton label="Back" icon="chevron-left" onPress={onBack} />}
+      <Txt
+        role="heading"
+        look="title"
+        className="shrink grow py-1"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.5}
+      >
+        {title}
+      </Txt>
+      {actions}
+    </View>
+  );
+}
+
+const MOST_SURE_TO_FIT = 14;
+
+/** A name that the header may have had to cut, in full. */
+export function LongTitle({ title }: { title: string }): ReactNode {
+  return title.length > MOST_SURE_TO_FIT ? <Txt look="title">{title}</Txt> : null;
+}

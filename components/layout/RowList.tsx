@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import type { FlashListRef } from '@shopify/flash-list';
+import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import type { ComponentType, ReactElement, ReactNode } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import { GUTTER } from '@/assets/theme/tokens';
+import { KEYBOARD_HABITS } from './keyboardHabits';
+import { Section } from './Section';
+
+/** The foot stays clear of the floating main action. */
+export const LIST_PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 96 };
+const NO_ANCHOR = { disabled: true };
+
+/** Where a list keeps its first visible row while a rotation mounts it anew. */
+export const Bookmark = createContext<Map<'row', number> | null>(null);
+
+interface Props<Row> {
+  /** A string among the rows is a heading. */
+  rows: readonly (Row | string)[];
+  keyOf: (row: Row) => string;
+  renderRow: (row: Row) => ReactElement;
+  header?: ReactElement | null;
+  empty?: ReactElement;
+  /** The list returns to its top when this changes. */
+  filter?: string;
+  scrollView?: ComponentType<ScrollViewProps>;
+}
+
+/** Any list that can grow long. Only the rows near the screen are mounted. */
+export function RowList<Row extends object>(props: Props<Row>): ReactNode {
+  const { rows, keyOf, renderRow, header, empty, filter, scrollView } = props;
+  const list = useRef<FlashListRef<Row | string>>(null);
+
+  const bookmark = use(Bookmark);
+  const [firstRow] = useState(() => Math.min(bookmark?.get('row') ?? 0, rows.length - 1));
+
+  const shownFilter = useRef(filter);
+  useEffect(() => {
+    if (filter !== shownFilter.current) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownFilter.current = filter;
+  }, [filter]);
+
+  const renderItem = useCallback(
+    ({ item }: { item: Row | string }) =>
+      typeof item === 'string' ? <Section title={item} /> : renderRow(item),
+    [renderRow],
+  );
+  return (
+    <FlashList
+      ref={list}
+      data={rows}
+      renderItem={renderItem}
+      keyExtractor={(row) => (typeof row === 'string' ? row : keyOf(row))}
+      getItemType={(row) => typeof row}
+      ListHeaderComponent={header}
+      ListEmptyComponent={empty}
+      renderScrollComponent={scrollView}
+      initialScrollIndex={firstRow > 0 ? firstRow : undefined}
+      onScroll={() => bookmark?.set('row', list.current?.getFirstVisibleIndex() ?? 0)}
+      contentContainerStyle={LIST_PADDING}
+      maintainVisibleContentPosition={NO_ANCHOR}
+      {...KEYBOARD_HABITS}
+    />
+  );
+}
+
+/** The rows with a heading wherever it changes. */
+export function underHeadings<Row>(rows: readonly Row[], headingOf: (row: Row) => string): (Row | string)[] {
+  const headed: (Row | string)[] = [];
+  let current: string | undefined;
+  for (const row of rows) {
+    const heading = headingOf(row);
+    if (heading !== current) headed.push(heading);
+    headed.push(row);
+    current = heading;
+  }
+  return headed;
+}

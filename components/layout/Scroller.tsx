@@ -1,0 +1,18 @@
+import type { ComponentType, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { ScrollViewProps } from 'react-native';
+import { KEYBOARD_HABITS } from './keyboardHabits';
+
+interface Props {
+  scrollView?: ComponentType<ScrollViewProps>;
+  children: ReactNode;
+}
+
+/** Content that is not a long list, in one readable column. */
+export function Scroller({ scrollView: Scroll = ScrollView, children }: Props): ReactNode {
+  return (
+    <Scroll {...KEYBOARD_HABITS}>
+      <View className="w-full max-w-[680px] gap-3 self-center px-gutter py-4">{children}</View>
+    </Scroll>
+  );
+}

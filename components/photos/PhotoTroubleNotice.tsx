@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import type { PhotoFault } from '@/lib/ports';
+import { Button } from '../controls/Button';
+import { InlineError } from '../feedback/InlineError';
+import { Notice } from '../feedback/Notice';
+import { toast } from '../feedback/toasts';
+
+export type PhotoTrouble = PhotoFault | 'camera-denied' | 'library-denied';
+
+const TROUBLE_TEXT: Readonly<Record<PhotoTrouble, string>> = {
+  full: 'Not enough space to save the photo',
+  unreadable: 'That file could not be read as a picture. Try another one.',
+  'camera-denied':
+    'The app has no permission to use the camera. Allow it in the settings, or go on without a photo.',
+  'library-denied':
+    'The app has no permission to open your photos. Allow it in the settings, or go on without one.',
+};
+
+/** After a save, since the form that showed the trouble is gone by then. */
+export function tellIfPhotoLost(trouble: PhotoTrouble | undefined): void {
+  if (trouble === 'full') toast('warning', `${TROUBLE_TEXT.full}. Everything else was saved.`);
+}
+
+interface Props {
+  trouble: PhotoTrouble | undefined;
+  onOpenSettings: () => unknown;
+}
+
+export function PhotoTroubleNotice({ trouble, onOpenSettings }: Props): ReactNode {
+  if (trouble === undefined) return null;
+  if (trouble === 'full' || trouble === 'unreadable') return <InlineError message={TROUBLE_TEXT[trouble]} />;
+  return (
+    <Notice message={TROUBLE_TEXT[trouble]}>
+      <Button label="Open settings" icon="settings" kind="solid" onPress={onOpenSettings} />
+    </Notice>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { PhotoPath } from '@/domain/records';
+import { Icon } from '../controls/Icon';
+import { Txt } from '../controls/Txt';
+import { usePhotoUri } from './photoSource';
+import { Picture } from './Picture';
+
+export interface SlideContent {
+  key: string;
+  path: PhotoPath | null;
+  /** What the photo shows, for screen readers. */
+  description: string;
+  /** Shown large in place of a missing photo. */
+  standIn: string;
+}
+
+interface Props {
+  slide: SlideContent;
+  onProportions: (key: string, widthPerHeight: number) => void;
+}
+
+/** The thumbnail shows at once, and the full photo covers it when it is ready. */
+export function Slide({ slide, onProportions }: Props): ReactNode {
+  const thumbnail = usePhotoUri(slide.path, 'thumbnail');
+  const full = usePhotoUri(slide.path, 'full');
+
+  if (full === null) {
+    return (
+      <View className="flex-1 items-center justify-center gap-3 px-16">
+        <Icon name="image" size={40} tone="muted" />
+        <Txt look="display" className="max-w-full text-center">
+          {slide.standIn}
+        </Txt>
+      </View>
+    );
+  }
+  return (
+    <>
+      {thumbnail ? <Picture uri={thumbnail} contentFit="contain" /> : null}
+      {full ? (
+        <Picture
+          uri={full}
+          testID="full-photo"
+          accessibilityLabel={slide.description}
+          contentFit="contain"
+          allowDownscaling={false}
+          onLoad={({ source }) => onProportions(slide.key, source.width / source.height)}
+        />
+      ) : null}
+    </>
+  );
+}

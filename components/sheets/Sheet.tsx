@@ -1,0 +1,93 @@
+import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useRef } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Txt } from '../controls/Txt';
+import { usePalette } from '../layout/palette';
+import { SLIDE_MS } from './layers';
+import type { Layer } from './layers';
+
+const SLIDE = { duration: SLIDE_MS };
+
+// The library's own roles would hide the content from VoiceOver behind one "adjustable" element.
+const SILENT = {
+  accessible: false,
+  accessibilityRole: null,
+  accessibilityLabel: null,
+  accessibilityHint: null,
+};
+
+function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
+  return (
+    <View style={style}>
+      <View className="w-full max-w-[560px] flex-1 self-center rounded-t-card border border-b-0 border-hairline bg-page" />
+    </View>
+  );
+}
+
+function Grip(): ReactNode {
+  return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-muted" />;
+}
+
+export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: Layer }): ReactNode {
+  const sheet = useRef<BottomSheet>(null);
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
+  const { scrim } = usePalette();
+
+  useEffect(() => {
+    if (isLeaving) sheet.current?.close();
+  }, [isLeaving]);
+
+  const backdrop = useCallback(
+    (props: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...props}
+        {...SILENT}
+        style={[props.style, { backgroundColor: scrim }]}
+        opacity={1}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+      />
+    ),
+    [scrim],
+  );
+
+  return (
+    <View className="flex-1" style={{ marginBottom: keyboardHeight }}>
+      <BottomSheet
+        ref={sheet}
+        {...SILENT}
+        // Unclipped, or a browser would scroll the clipping box towards a field that is still sliding in.
+        detached
+        enableOverDrag={false}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        onClose={close}
+        topInset={insets.top + 12}
+        animationConfigs={SLIDE}
+        backdropComponent={backdrop}
+        backgroundComponent={Ground}
+        handleComponent={Grip}
+      >
+        <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+          <View
+            role="dialog"
+            aria-label={title}
+            onAccessibilityEscape={close}
+            className="w-full max-w-[560px] gap-4 self-center px-gutter"
+            style={{ paddingBottom: 20 + (keyboardHeight ? 0 : insets.bottom) }}
+          >
+            <Txt role="heading" look="title" className="text-center">
+              {title}
+            </Txt>
+            {content}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </View>
+  );
+}

@@ -1,0 +1,71 @@
+import { Camera } from 'expo-camera';
+import { launchImageLibraryAsync } from 'expo-image-picker';
+import { useEffect, useRef, useState } from 'react';
+import { openSettings } from '@/components/photos/openSettings';
+import type { PhotoIntake } from '@/components/photos/PhotoField';
+import type { PhotoTrouble } from '@/components/photos/PhotoTroubleNotice';
+import { Viewfinder } from '@/components/photos/Viewfinder';
+import { showScreen } from '@/components/sheets/layers';
+import type { PhotoPath } from '@/domain/records';
+import { releasePhotos, savePhoto } from '@/redux/photos';
+import { useAppDispatch } from './store';
+import type { Trip } from './useDraftTrip';
+import { useOnReturn } from './useOnReturn';
+
+/** Gets a picture from the camera or the library and stores it. Its path goes to `onSaved`, whose it then is. */
+export function usePhotoIntake(onSaved: (path: PhotoPath) => unknown, trip?: Trip): PhotoIntake {
+  const dispatch = useAppDispatch();
+  const [isBusy, setIsBusy] = useState(false);
+  const [trouble, setTrouble] = useState<PhotoTrouble>();
+
+  const isMounted = useRef(true);
+  useEffect(() => {
+    isMounted.current = true;
+    return () => void (isMounted.current = false);
+  }, []);
+
+  useOnReturn(async () => {
+    if (trouble !== 'camera-denied') return;
+    if ((await Camera.getCameraPermissionsAsync()).granted) setTrouble(undefined);
+  });
+
+  const store = async (uri: string | undefined): Promise<void> => {
+    if (uri === undefined) return;
+    setTrouble(undefined);
+    setIsBusy(true);
+    const saved = await dispatch(savePhoto(uri));
+    if (!saved.ok) setTrouble(saved.fault);
+    else if (isMounted.current) await onSaved(saved.path);
+    else await dispatch(releasePhotos([saved.path]));
+    setIsBusy(false);
+  };
+
+  return {
+    isBusy,
+    trouble,
+    forgetTrouble: () => setTrouble(undefined),
+    async take() {
+      // Always ask: what the system said last time can be stale.
+      const { granted } = await Camera.requestCameraPermissionsAsync();
+      setTrouble(granted ? undefined : 'camera-denied');
+      if (granted) await store(await showScreen<string>('Camera', (close) => <Viewfinder close={close} />));
+    },
+    async choose() {
+      await trip?.begin();
+      const picked = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch((error: unknown) =>
+        setTrouble(isDenial(error) ? 'library-denied' : 'unreadable'),
+      );
+      trip?.end();
+      await store(picked?.assets?.[0]?.uri);
+    },
+    async openSettings() {
+      await trip?.begin();
+      await openSettings();
+    },
+  };
+}
+
+/** The system's picker needs no permission, so only its own error can tell of a denial. */
+function isDenial(error: unknown): boolean {
+  return error instanceof Error && /permission/i.test(error.message);
+}
