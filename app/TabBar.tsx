@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { LIST_PANE_WIDTH, TAB_BAR_HEIGHT } from '@/assets/theme/tokens';
+import { Icon } from '@/components/controls/Icon';
+import { Touchable } from '@/components/controls/Touchable';
+import { Txt } from '@/components/controls/Txt';
+import { useIsWide } from '@/components/layout/SplitView';
+import { useAppSelector } from '@/hooks/store';
+import { selectUnorderedLines } from '@/redux/selectors/shopping';
+import { TABS } from './tabTable';
+import type { TabName } from './tabTable';
+import { useIsListInSight } from './useIsListInSight';
+
+/** It lies over the foot of the list, so that its coming and going moves nothing. */
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const current = state.routes[state.index];
+  const isWide = useIsWide();
+  const isListInSight = useIsListInSight(current && getFocusedRouteNameFromRoute(current));
+  if (!isListInSight) return null;
+
+  return (
+    <View
+      role="tablist"
+      className="absolute bottom-0 left-0 flex-row border-t border-hairline bg-panel"
+      style={{
+        width: isWide ? LIST_PANE_WIDTH + insets.left : '100%',
+        height: TAB_BAR_HEIGHT + insets.bottom,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+      }}
+    >
+      {state.routes.map((route) => {
+        const tone = route === current ? 'ink' : 'muted';
+        return (
+          <Touchable
+            key={route.key}
+            role="tab"
+            label={route.name}
+            aria-selected={route === current}
+            onPress={() => navigation.navigate(route.name)}
+            className="flex-1 items-center justify-center gap-1"
+          >
+            <View>
+              <Icon name={TABS[route.name as TabName].icon} size={22} tone={tone} />
+              {route.name === 'Shopping' && <LineCount />}
+            </View>
+            <Txt look={route === current ? 'pill' : 'label'} tone={tone} maxFontSizeMultiplier={1.2}>
+              {route.name}
+            </Txt>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+function LineCount(): ReactNode {
+  const count = useAppSelector((state) => selectUnorderedLines(state).length);
+  if (count === 0) return null;
+  return (
+    <View className="absolute -top-1.5 left-4 w-12 items-start">
+      <View className="min-w-5 items-center rounded-full bg-action px-1 py-0.5">
+        <Txt look="pill" tone="on-action" allowFontScaling={false}>
+          {count}
+        </Txt>
+      </View>
+    </View>
+  );
+}

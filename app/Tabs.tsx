@@ -1,0 +1,49 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import type { InitialState } from '@react-navigation/native';
+import { useMemo } from 'react';
+import type { ReactNode } from 'react';
+import { usePalette } from '@/components/layout/palette';
+import type { Draft } from '@/domain/draft';
+import { TabBar } from './TabBar';
+import { TabStack } from './TabStack';
+import { TABS } from './tabTable';
+import type { TabName, TabRoutes } from './tabTable';
+import { whenInFront } from './whenInFront';
+
+const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
+
+export function Tabs({ draft }: { draft: Draft | null }): ReactNode {
+  const { page } = usePalette();
+  const theme = useMemo(
+    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
+    [page],
+  );
+  return (
+    <NavigationContainer
+      theme={theme}
+      initialState={draft ? backInEditor(draft) : undefined}
+      documentTitle={{ enabled: false }}
+    >
+      <Navigator
+        tabBar={(bar) => <TabBar {...bar} />}
+        screenLayout={whenInFront}
+        screenOptions={{ headerShown: false }}
+      >
+        {(Object.keys(TABS) as TabName[]).map((name) => (
+          <Screen key={name} name={name} component={TabStack} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}
+
+/** The app was killed on a trip from an editor, so it starts there. */
+function backInEditor(draft: Draft): InitialState {
+  const id = draft.recordId ?? undefined;
+  const [tab, editor] =
+    draft.form === 'item'
+      ? ['Inventory', { name: 'ItemEditor', params: { itemId: id, draft } }]
+      : ['Projects', { name: 'ProjectEditor', params: { projectId: id, draft } }];
+  return { routes: [{ name: tab, state: { index: 1, routes: [{ name: 'List' }, editor] } }] };
+}

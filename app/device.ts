@@ -1,0 +1,23 @@
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import type { NumberMarks } from '@/domain/numbers/format';
+import { createDevicePhotoStore } from '@/lib/photos/devicePhotoStore';
+import { createDeviceRepository } from '@/lib/sqlite/deviceRepository';
+import type { Services } from '@/redux/store';
+
+export function deviceServices(): Services {
+  return {
+    repository: createDeviceRepository(),
+    photos: createDevicePhotoStore(),
+    now: () => new Date().toISOString(),
+    newId: randomUUID,
+    languageTag: getLocales()[0].languageTag,
+  };
+}
+
+/** A region whose decimal mark is neither of the two gets the dot. */
+export function deviceMarks(): NumberMarks {
+  const { decimalSeparator, digitGroupingSeparator } = getLocales()[0];
+  const decimal = decimalSeparator === ',' ? ',' : '.';
+  return { decimal, group: digitGroupingSeparator ?? (decimal === ',' ? '.' : ',') };
+}

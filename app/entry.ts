@@ -1,0 +1,5 @@
+import '@/assets/theme/styles.css';
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+
+registerRootComponent(App);

@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Figure } from '@/components/cards/Figure';
+import { Stepper } from '@/components/controls/Stepper';
+import { Touchable } from '@/components/controls/Touchable';
+import { Txt } from '@/components/controls/Txt';
+import { nameAndSize } from '@/components/feedback/names';
+import { useNumberText } from '@/components/feedback/numberText';
+import { showSheet } from '@/components/sheets/layers';
+import { demandFor } from '@/domain/demand';
+import { adjustStock } from '@/domain/inventory/stock';
+import { exceeds, excess, ONE } from '@/domain/numbers/decimal';
+import type { Item } from '@/domain/records';
+import { useAppSelector } from '@/hooks/store';
+import { useWrites } from '@/hooks/useWrites';
+import { AdjustStock } from './AdjustStock';
+
+export function StockPanel({ item }: { item: Item }): ReactNode {
+  const numbers = useNumberText();
+  const { write } = useWrites();
+  const need = useAppSelector(
+    ({ records, settings }) => demandFor(item.id, records, settings.includePlanning).need,
+  );
+  const leavesOutPlanning = useAppSelector(({ records }) => demandFor(item.id, records, true).need !== need);
+  const inStock = numbers.amount(item.quantity, item.unit);
+
+  const adjust = (): Promise<unknown> =>
+    showSheet<true>(nameAndSize(item), (close) => <AdjustStock item={item} close={close} />);
+
+  return (
+    <View className="gap-1 rounded-card bg-panel p-4">
+      <Txt look="label" tone="muted" className="text-center">
+        In stock
+      </Txt>
+      <Stepper
+        subject="quantity"
+        onStep={(how) => write('change the quantity', adjustStock(item.id, how, ONE))}
+      >
+        <Touchable
+          label="Adjust quantity"
+          accessibilityValue={{ text: inStock }}
+          onPress={adjust}
+          className="justify-center rounded-field"
+        >
+          <Txt look="display" aria-live="polite" className="text-center">
+            {inStock}
+          </Txt>
+        </Touchable>
+      </Stepper>
+      <View className="flex-row justify-evenly gap-3 pt-1">
+        <Figure
+          label={leavesOutPlanning ? 'Needed, without Planning' : 'Needed'}
+          value={numbers.amount(need, item.unit)}
+          align="center"
+        />
+        {exceeds(need, item.quantity) ? (
+          <Figure
+            label="To buy"
+            value={numbers.amount(excess(need, item.quantity), item.unit)}
+            tone="red"
+            align="center"
+          />
+        ) : (
+          <Figure
+            label="Spare"
+            value={numbers.amount(excess(item.quantity, need), item.unit)}
+            align="center"
+          />
+        )}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,19 @@
+import { memo } from 'react';
+import type { ReactNode } from 'react';
+import { StockCard } from '@/components/cards/StockCard';
+import { shortfallOf } from '@/domain/demand';
+import type { Item } from '@/domain/records';
+import { useAppSelector } from '@/hooks/store';
+
+interface Props {
+  item: Item;
+  selected?: boolean;
+  onPress: (item: Item) => unknown;
+}
+
+export const StockRow = memo(function StockRow({ item, selected = false, onPress }: Props): ReactNode {
+  const shortfall = useAppSelector(({ records, settings }) =>
+    shortfallOf(item, records, settings.includePlanning),
+  );
+  return <StockCard item={item} shortfall={shortfall} selected={selected} onPress={() => onPress(item)} />;
+});

@@ -1,0 +1,50 @@
+import { useNumberText } from '@/components/feedback/numberText';
+import type { ItemFields } from '@/domain/inventory/items';
+import { oneOf, optional, readAsIs } from '@/domain/reading';
+import { CATEGORIES } from '@/domain/records';
+import { readName, readParagraphs, readSize, readUnit } from '@/domain/text';
+import { useAppSelector } from '@/hooks/store';
+import { useForm } from '@/hooks/useForm';
+import type { Form, Typed } from '@/hooks/useForm';
+import { selectItem } from '@/redux/selectors/inventory';
+import type { StackRoutes } from '../routes';
+
+/** What every new item starts without, also the next of a series. */
+export const BLANK_DETAILS = { size: '', quantity: '', unitPrice: '', notes: '', photoPath: '' };
+
+export function useItemForm(params: StackRoutes['ItemEditor']): Form<ItemFields> {
+  const numbers = useNumberText();
+  const source = useAppSelector((state) => selectItem(state, params.itemId ?? params.copyOf));
+  const firstUnit = useAppSelector((state) => state.settings.units[0]);
+
+  const initial: Typed<ItemFields> = source
+    ? {
+        name: source.name,
+        size: source.size ?? '',
+        category: source.category,
+        quantity: numbers.editable(source.quantity),
+        unit: source.unit,
+        unitPrice: numbers.editable(source.unitPrice),
+        notes: source.notes ?? '',
+        photoPath: source.photoPath ?? '',
+      }
+    : {
+        ...BLANK_DETAILS,
+        name: params.name ?? '',
+        category: params.category ?? 'other',
+        quantity: params.forProjectId ? '0' : '',
+        unit: firstUnit ?? '',
+      };
+
+  const readers = {
+    name: readName,
+    size: readSize,
+    category: oneOf(CATEGORIES),
+    quantity: numbers.readQuantity,
+    unit: readUnit,
+    unitPrice: optional(numbers.readPrice),
+    notes: readParagraphs,
+    photoPath: readAsIs,
+  };
+  return useForm<ItemFields>(readers, initial, params.draft?.text);
+}

@@ -1,0 +1,34 @@
+import { nameAndSize } from '@/components/feedback/names';
+import { useNumberText } from '@/components/feedback/numberText';
+import { ask } from '@/components/sheets/ask';
+import { addItem, addItemUnlessTwin, addToTwin } from '@/domain/inventory/items';
+import type { ItemFields } from '@/domain/inventory/items';
+import type { Item } from '@/domain/records';
+import { sameUnit } from '@/domain/sizes/identity';
+import { useAppDispatch } from '@/hooks/store';
+import { perform } from '@/redux/writes';
+import type { Outcome } from '@/redux/writes';
+
+/** Saves a new item, asking first if it is on the shelf already. It resolves to undefined if the user backs out. */
+export function useSaveNewItem(): (fields: ItemFields) => Promise<Outcome<Item> | undefined> {
+  const dispatch = useAppDispatch();
+  const numbers = useNumberText();
+
+  return async (fields) => {
+    const outcome = await dispatch(perform(addItemUnlessTwin(fields)));
+    if (outcome.ok || outcome.failure.kind !== 'twin') return outcome;
+
+    const { twin } = outcome.failure;
+    const canAdd = sameUnit(twin.unit, fields.unit);
+    const offer = canAdd
+      ? `Add ${numbers.amount(fields.quantity, twin.unit)} to it, or keep both?`
+      : `This one is counted in ${fields.unit}, so the two cannot be added up.`;
+    const answer = await ask({
+      title: `You already have ${nameAndSize(twin)}`,
+      icon: 'copy',
+      message: `There is ${numbers.amount(twin.quantity, twin.unit)} in stock. ${offer}`,
+      answers: canAdd ? ['Keep both', 'Add to existing'] : ['Keep both'],
+    });
+    return answer && dispatch(perform(answer === 'Keep both' ? addItem(fields) : addToTwin(twin.id, fields)));
+  };
+}

@@ -1,0 +1,95 @@
+import { useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { TotalFigure } from '@/components/cards/TotalFigure';
+import { Button } from '@/components/controls/Button';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { InlineError } from '@/components/feedback/InlineError';
+import { countOf, nameAndSize, quantitiesText, someOf } from '@/components/feedback/names';
+import { Notice } from '@/components/feedback/Notice';
+import { useNumberText } from '@/components/feedback/numberText';
+import { toast } from '@/components/feedback/toasts';
+import { FormPage, FormScrollView } from '@/components/layout/FormPage';
+import { RowList } from '@/components/layout/RowList';
+import { totalOf } from '@/domain/costs';
+import { completeProject, isClamped, usageOf } from '@/domain/projects/completion';
+import type { Material } from '@/domain/projects/materials';
+import type { Id } from '@/domain/records';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useWrites } from '@/hooks/useWrites';
+import { selectMaterials } from '@/redux/selectors/projects';
+import { perform } from '@/redux/writes';
+import type { ScreenProps } from '../../routes';
+import { settleTools } from './settleTools';
+import { UsageRow } from './UsageRow';
+
+export function CompletionScreen({ navigation, route }: ScreenProps<'Completion'>): ReactNode {
+  const { projectId } = route.params;
+  const dispatch = useAppDispatch();
+  const numbers = useNumberText();
+  const { messageOf } = useWrites();
+  const materials = useAppSelector((state) => selectMaterials(state, projectId));
+  const ticks = useAppSelector((state) => state.records.ticks);
+  const [typed, setTyped] = useState<Readonly<Record<Id, string>>>({});
+  const [failure, setFailure] = useState<string>();
+  const guard = useLeaveGuard(Object.keys(typed).length > 0);
+
+  const textOf = ({ requirement }: Material): string =>
+    typed[requirement.id] ?? numbers.editable(requirement.requiredQty);
+  const type = useCallback((requirementId: Id, text: string) => {
+    setTyped((before) => ({ ...before, [requirementId]: text }));
+    setFailure(undefined);
+  }, []);
+
+  const unread: string[] = [];
+  const usages = materials.flatMap((material) => {
+    const used = numbers.readQuantity(textOf(material));
+    if (!used.ok) unread.push(nameAndSize(material.item));
+    return used.ok ? usageOf(material, used.value, ticks) : [];
+  });
+  const clamped = usages.filter(isClamped).length;
+
+  const confirm = async (): Promise<void> => {
+    if (unread.length > 0) return setFailure(`Correct the used quantity of ${someOf(unread)}.`);
+    const quantities = !guard.hasLeft() && (await settleTools(usages));
+    if (!quantities) return;
+
+    const outcome = await dispatch(perform(completeProject(projectId, quantities)));
+    if (!outcome.ok) return setFailure(messageOf('complete the project', outcome));
+    if (outcome.value.length > 0)
+      toast('done', `First added what you bought: ${quantitiesText(outcome.value, numbers)}`);
+    guard.leave();
+  };
+
+  const footer = (
+    <>
+      {clamped > 0 && (
+        <Notice
+          message={`More is used than is in stock for ${countOf(clamped, 'material')}. Stock stops at 0.`}
+        />
+      )}
+      <InlineError message={failure} />
+      <View className="flex-row flex-wrap items-center gap-x-5 gap-y-2">
+        <TotalFigure label="Total" total={totalOf(usages)} />
+        <Button label="Confirm" kind="solid" onPress={confirm} />
+      </View>
+    </>
+  );
+  return (
+    <FormPage title="Complete project" onBack={navigation.goBack} footer={footer}>
+      <RowList
+        rows={materials}
+        keyOf={({ requirement }) => requirement.id}
+        // The key stops a recycled row from keeping the cursor for another material.
+        renderRow={(material) => (
+          <UsageRow key={material.requirement.id} {...material} text={textOf(material)} onType={type} />
+        )}
+        empty={
+          <EmptyState icon="check-circle" title="No materials" message="Nothing is taken off your stock." />
+        }
+        scrollView={FormScrollView}
+      />
+    </FormPage>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { CostFigure } from '@/components/cards/CostFigure';
+import { ItemName } from '@/components/cards/ItemName';
+import { TotalFigure } from '@/components/cards/TotalFigure';
+import { Txt } from '@/components/controls/Txt';
+import { useNumberText } from '@/components/feedback/numberText';
+import { RowList } from '@/components/layout/RowList';
+import { totalOf } from '@/domain/costs';
+import type { SummaryLine } from '@/domain/projects/summary';
+import type { Id } from '@/domain/records';
+import { useAppSelector } from '@/hooks/store';
+import { selectSummary } from '@/redux/selectors/projects';
+
+export function CostSummary({ projectId }: { projectId: Id }): ReactNode {
+  const numbers = useNumberText();
+  const lines = useAppSelector((state) => selectSummary(state, projectId));
+
+  const header = (
+    <View className="flex-row items-center justify-between gap-3 rounded-card bg-panel p-4">
+      <Txt look="note" tone="muted" className="flex-1">
+        Read-only until it is reopened
+      </Txt>
+      <TotalFigure label="Total cost" total={totalOf(lines)} />
+    </View>
+  );
+  const renderRow = (line: SummaryLine): ReactElement => (
+    <View className="flex-row items-center gap-3 border-b border-hairline py-3">
+      <View className="flex-1">
+        <ItemName item={line} />
+        <Txt look="note" tone="muted">
+          {`Used ${numbers.amount(line.used, line.unit)}${line.itemId === null ? ' (deleted item)' : ''}`}
+        </Txt>
+      </View>
+      <CostFigure {...line} />
+    </View>
+  );
+  return <RowList rows={lines} keyOf={(line) => line.id} renderRow={renderRow} header={header} />;
+}

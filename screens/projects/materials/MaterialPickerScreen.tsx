@@ -1,0 +1,53 @@
+import { useCallback, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { MainAction } from '@/components/controls/MainAction';
+import { SearchBox } from '@/components/controls/SearchBox';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { Page } from '@/components/layout/Page';
+import { RowList } from '@/components/layout/RowList';
+import type { Item } from '@/domain/records';
+import { searchItems } from '@/domain/sizes/search';
+import { useAppSelector } from '@/hooks/store';
+import { selectItemsByName } from '@/redux/selectors/inventory';
+import { foundRows } from '../../inventory/foundRows';
+import { StockRow } from '../../inventory/StockRow';
+import type { ScreenProps } from '../../routes';
+import { askRequired } from './askRequired';
+
+export function MaterialPickerScreen({ navigation, route }: ScreenProps<'MaterialPicker'>): ReactNode {
+  const { projectId } = route.params;
+  const items = useAppSelector(selectItemsByName);
+  const [query, setQuery] = useState('');
+  const rows = useMemo(() => foundRows(searchItems(items, query)), [items, query]);
+
+  const pick = useCallback(
+    async (item: Item) => {
+      if (await askRequired(projectId, item)) navigation.goBack();
+    },
+    [projectId, navigation],
+  );
+  const renderRow = useCallback((item: Item) => <StockRow item={item} onPress={pick} />, [pick]);
+
+  return (
+    <Page title="Add material" onBack={navigation.goBack}>
+      <View className="px-gutter pb-2 pt-3">
+        <SearchBox value={query} onChange={setQuery} />
+      </View>
+      <RowList
+        rows={rows}
+        keyOf={(item) => item.id}
+        renderRow={renderRow}
+        filter={query}
+        empty={
+          <EmptyState icon="search" title="No matches" message="A new item starts with none in stock." />
+        }
+      />
+      <MainAction
+        label="New item"
+        icon="plus"
+        onPress={() => navigation.replace('ItemEditor', { forProjectId: projectId, name: query.trim() })}
+      />
+    </Page>
+  );
+}

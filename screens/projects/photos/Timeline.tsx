@@ -1,0 +1,82 @@
+import { format } from 'date-fns/format';
+import { useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/cards/Card';
+import { IconButton } from '@/components/controls/IconButton';
+import { MainAction } from '@/components/controls/MainAction';
+import { Txt } from '@/components/controls/Txt';
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { RowList, underHeadings } from '@/components/layout/RowList';
+import { Thumbnail } from '@/components/photos/Thumbnail';
+import { viewPhotos } from '@/components/photos/viewPhotos';
+import { showSheet } from '@/components/sheets/layers';
+import { localDayOf } from '@/domain/projects/timeline';
+import type { Id, ProgressPhoto } from '@/domain/records';
+import { useAppSelector } from '@/hooks/store';
+import { selectTimeline } from '@/redux/selectors/projects';
+import { CaptionSheet } from './CaptionSheet';
+import { NewPhotoSheet } from './NewPhotoSheet';
+
+const timeOf = (photo: ProgressPhoto): string => format(photo.takenAt, 'HH:mm');
+const describe = (photo: ProgressPhoto): string => photo.caption ?? `Photo from ${timeOf(photo)}`;
+
+export function Timeline({ projectId, isOpen }: { projectId: Id; isOpen: boolean }): ReactNode {
+  const photos = useAppSelector((state) => selectTimeline(state, projectId));
+  const rows = useMemo(() => underHeadings(photos, localDayOf), [photos]);
+
+  const view = (shown: ProgressPhoto): Promise<unknown> =>
+    viewPhotos(
+      photos.map((photo) => ({ key: photo.id, path: photo.photoPath, description: describe(photo) })),
+      photos.indexOf(shown),
+    );
+  const edit = (photo: ProgressPhoto): Promise<unknown> =>
+    showSheet<true>('Edit photo', (close) => <CaptionSheet photo={photo} close={close} />);
+  const add = (): Promise<unknown> =>
+    showSheet<true>('Add photo', (close) => <NewPhotoSheet projectId={projectId} close={close} />);
+
+  const renderRow = (photo: ProgressPhoto): ReactElement => (
+    <Card
+      label={`View photo: ${describe(photo)}`}
+      onPress={() => view(photo)}
+      after={
+        isOpen && (
+          <IconButton
+            label={`Edit photo: ${describe(photo)}`}
+            icon="more-horizontal"
+            tone="muted"
+            onPress={() => edit(photo)}
+          />
+        )
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <Thumbnail path={photo.photoPath} className="size-24" />
+        <View className="flex-1">
+          {photo.caption !== null && <Txt>{photo.caption}</Txt>}
+          <Txt look="label" tone="muted">
+            {timeOf(photo)}
+          </Txt>
+        </View>
+      </View>
+    </Card>
+  );
+  return (
+    <>
+      <RowList
+        rows={rows}
+        keyOf={(photo) => photo.id}
+        renderRow={renderRow}
+        filter={photos[0]?.id}
+        empty={
+          <EmptyState
+            icon="camera"
+            title="No photos yet"
+            message="Progress photos appear here, newest first."
+          />
+        }
+      />
+      {isOpen && <MainAction label="Add photo" icon="camera" onPress={add} />}
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '@/components/controls/IconButton';
+import { TickMark } from '@/components/controls/TickMark';
+import { Touchable } from '@/components/controls/Touchable';
+import { Txt } from '@/components/controls/Txt';
+import { showSheet } from '@/components/sheets/layers';
+import { toggleStep } from '@/domain/projects/steps';
+import type { Step } from '@/domain/records';
+import { useWrites } from '@/hooks/useWrites';
+import { StepSheet } from './StepSheet';
+
+interface Props {
+  step: Step;
+  isOpen: boolean;
+  isLifted: boolean;
+  onDrag: () => void;
+}
+
+export const StepRow = memo(function StepRow({ step, isOpen, isLifted, onDrag }: Props): ReactNode {
+  const { write } = useWrites();
+  const isDone = step.doneAt !== null;
+  const edit = (): Promise<unknown> =>
+    showSheet<true>('Edit step', (close) => <StepSheet step={step} close={close} />);
+  return (
+    <View className={`flex-row items-center border-b border-hairline ${isLifted ? 'bg-panel' : 'bg-page'}`}>
+      <Touchable
+        role="checkbox"
+        label={step.text}
+        aria-checked={isDone}
+        disabled={!isOpen}
+        dimsWhenDisabled={false}
+        onPress={() => write('save the tick', toggleStep(step.id))}
+        className="flex-1 flex-row items-center gap-3 py-3"
+      >
+        <TickMark ticked={isDone} />
+        <Txt tone={isDone ? 'muted' : 'ink'} className="flex-1">
+          {step.text}
+        </Txt>
+      </Touchable>
+      {isOpen && (
+        <>
+          <IconButton label={`Edit step ${step.text}`} icon="more-horizontal" tone="muted" onPress={edit} />
+          {/* For fingers and mice. The step's sheet moves it for everyone. */}
+          <IconButton
+            label={`Drag ${step.text}`}
+            icon="menu"
+            tone="muted"
+            aria-hidden
+            tabIndex={-1}
+            testID="drag-handle"
+            onPressIn={onDrag}
+            onPress={() => undefined}
+            className="web:touch-none"
+          />
+        </>
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { Button } from '@/components/controls/Button';
+import { ButtonRow } from '@/components/controls/ButtonRow';
+import { Entry } from '@/components/sheets/Entry';
+import type { Close } from '@/components/sheets/layers';
+import { deleteStep, editStep, moveStep } from '@/domain/projects/steps';
+import type { Step } from '@/domain/records';
+import { readStep } from '@/domain/text';
+import { useAppSelector } from '@/hooks/store';
+import { useWrites } from '@/hooks/useWrites';
+import { selectSteps } from '@/redux/selectors/projects';
+
+export function StepSheet({ step, close }: { step: Step; close: Close<true> }): ReactNode {
+  const { write, attempt } = useWrites();
+  const steps = useAppSelector((state) => selectSteps(state, step.projectId));
+  const place = steps.findIndex(({ id }) => id === step.id) + 1;
+
+  const move = (places: number) => () => write('move the step', moveStep(step.id, places));
+  const remove = async (): Promise<void> => {
+    if ((await write('delete the step', deleteStep(step.id))).ok) close();
+  };
+
+  return (
+    <Entry
+      label="Step"
+      caption={`Step ${place} of ${steps.length}`}
+      multiline
+      autoFocus={false}
+      initial={step.text}
+      read={readStep}
+      save={(text) => attempt('save the step', editStep(step.id, text))}
+      close={close}
+    >
+      {() => (
+        <ButtonRow>
+          <Button label="Move up" text="Up" icon="arrow-up" disabled={place === 1} onPress={move(-1)} />
+          <Button
+            label="Move down"
+            text="Down"
+            icon="arrow-down"
+            disabled={place === steps.length}
+            onPress={move(1)}
+          />
+          <Button label="Delete" icon="trash-2" kind="danger" onPress={remove} />
+        </ButtonRow>
+      )}
+    </Entry>
+  );
+}

@@ -1,0 +1,68 @@
+import { useCallback, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import DraggableFlatList from 'react-native-draggable-flatlist';
+import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
+import { GUTTER, TOUCH_TARGET } from '@/assets/theme/tokens';
+import { StepProgress } from '@/components/cards/StepBar';
+import { AddBox } from '@/components/controls/AddBox';
+import { KEYBOARD_HABITS } from '@/components/layout/keyboardHabits';
+import { LIST_PADDING } from '@/components/layout/RowList';
+import { addStep, moveStep, progressOf } from '@/domain/projects/steps';
+import type { Id, Step } from '@/domain/records';
+import { readStep } from '@/domain/text';
+import { useAppSelector } from '@/hooks/store';
+import { useWrites } from '@/hooks/useWrites';
+import { selectSteps } from '@/redux/selectors/projects';
+import { StepRow } from './StepRow';
+
+// Dragging starts in the column of handles only, so the rest of the list scrolls as usual.
+const HANDLE_COLUMN = { right: 0, width: GUTTER + TOUCH_TARGET };
+const FILL = { flex: 1 };
+
+export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean }): ReactNode {
+  const { write, attempt } = useWrites();
+  const steps = useAppSelector((state) => selectSteps(state, projectId));
+  // The order as dropped, shown until the commit, or the step would jump back for a moment.
+  const [dropped, setDropped] = useState<Step[]>();
+
+  const drop = async ({ from, to, data }: DragEndParams<Step>): Promise<void> => {
+    const step = data[to];
+    if (!step || from === to) return;
+    setDropped(data);
+    await write('move the step', moveStep(step.id, to - from));
+    setDropped(undefined);
+  };
+
+  const renderItem = useCallback(
+    ({ item, drag, isActive }: RenderItemParams<Step>) => (
+      <StepRow step={item} isOpen={isOpen} isLifted={isActive} onDrag={drag} />
+    ),
+    [isOpen],
+  );
+  return (
+    <>
+      <View className="gap-3 px-gutter py-2">
+        <StepProgress progress={progressOf(steps)} />
+        {isOpen && (
+          <AddBox
+            noun="step"
+            read={readStep}
+            add={(text) => attempt('add the step', addStep(projectId, text))}
+          />
+        )}
+      </View>
+      <DraggableFlatList
+        data={dropped ?? steps}
+        keyExtractor={(step) => step.id}
+        renderItem={renderItem}
+        onDragEnd={drop}
+        dragHitSlop={HANDLE_COLUMN}
+        windowSize={3}
+        containerStyle={FILL}
+        contentContainerStyle={LIST_PADDING}
+        {...KEYBOARD_HABITS}
+      />
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { IconButton } from '@/components/controls/IconButton';
+import { nameAndSize } from '@/components/feedback/names';
+import { useIsShort, useIsWide } from '@/components/layout/SplitView';
+import { DarkPage } from '@/components/photos/DarkPage';
+import { PhotoProgress } from '@/components/photos/PhotoField';
+import { PhotoTroubleNotice } from '@/components/photos/PhotoTroubleNotice';
+import type { SlideContent } from '@/components/photos/Slide';
+import { ZoomStage } from '@/components/photos/ZoomStage';
+import { editItem } from '@/domain/inventory/items';
+import type { ShoppingLine } from '@/domain/shopping/list';
+import { useAppDispatch, useAppSelector } from '@/hooks/store';
+import { usePhotoIntake } from '@/hooks/usePhotoIntake';
+import { useWrites } from '@/hooks/useWrites';
+import { releasePhotos } from '@/redux/photos';
+import { selectLines } from '@/redux/selectors/shopping';
+import type { ScreenProps } from '../routes';
+import { KeepAwake } from './KeepAwake';
+import { ViewerPanel } from './ViewerPanel';
+
+function slideOf({ item }: ShoppingLine): SlideContent {
+  return {
+    key: item.id,
+    path: item.photoPath,
+    description: nameAndSize(item),
+    standIn: item.size ?? item.name,
+  };
+}
+
+export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewer'>): ReactNode {
+  const { itemId } = route.params;
+  const dispatch = useAppDispatch();
+  const { write } = useWrites();
+  const lines = useAppSelector(selectLines);
+  const slides = useMemo(() => lines.map(slideOf), [lines]);
+  const index = lines.findIndex(({ item }) => item.id === itemId);
+  const line = lines[index];
+  const [showsPanel, setShowsPanel] = useState(true);
+  const isShort = useIsShort();
+  const isBesideList = useIsWide() && !isShort;
+
+  const intake = usePhotoIntake(async (photoPath) => {
+    await write('save the photo', editItem(itemId, { photoPath }));
+    await dispatch(releasePhotos([photoPath]));
+  });
+
+  // Restocking beside the viewer can take its line off the list.
+  const isGone = line === undefined;
+  useEffect(() => {
+    if (isGone) navigation.goBack();
+  }, [isGone, navigation]);
+  if (!line) return null;
+
+  const camera = intake.isBusy ? (
+    <PhotoProgress />
+  ) : (
+    <IconButton label="Take photo" icon="camera" onPress={intake.take} />
+  );
+  return (
+    <DarkPage
+      title={`${index + 1} of ${lines.length}`}
+      onClose={navigation.goBack}
+      action={camera}
+      ownsStatusBar={!isBesideList}
+    >
+      <KeepAwake />
+      {intake.trouble && (
+        <View className="px-gutter pb-2">
+          <PhotoTroubleNotice trouble={intake.trouble} onOpenSettings={intake.openSettings} />
+        </View>
+      )}
+      <KeyboardAvoidingView
+        behavior="padding"
+        automaticOffset
+        style={{ flex: 1, flexDirection: isShort ? 'row' : 'column' }}
+      >
+        <ZoomStage
+          slides={slides}
+          index={index}
+          onPage={(to) => navigation.setParams({ itemId: slides[to]?.key })}
+          onClose={navigation.goBack}
+          onTap={() => setShowsPanel((shows) => !shows)}
+        />
+        {showsPanel && <ViewerPanel key={itemId} line={line} isAtSide={isShort} />}
+      </KeyboardAvoidingView>
+    </DarkPage>
+  );
+}
