@@ -1,0 +1,23 @@
+import { chromium } from '@playwright/test';
+import type { BrowserContext } from '@playwright/test';
+import { chromiumPath } from '@/scripts/chromium';
+
+export type Device = Parameters<typeof chromium.launchPersistentContext>[1];
+
+const PHONE: Device = {
+  viewport: { width: 390, height: 844 },
+  hasTouch: true,
+  locale: 'en-US',
+  timezoneId: 'UTC',
+  permissions: ['camera'],
+};
+
+/** A browser whose storage lives in `profile`, so that it can be closed and started again like a phone. */
+export function launch(profile: string, device: Device = {}): Promise<BrowserContext> {
+  return chromium.launchPersistentContext(profile, {
+    ...PHONE,
+    ...device,
+    executablePath: chromiumPath(),
+    args: ['--use-fake-device-for-media-stream', ...(device.args ?? [])],
+  });
+}
