@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { LIST_PANE_WIDTH, TAB_BAR_HEIGHT } from '@/assets/theme/tokens';
 import { Icon } from '@/components/controls/Icon';
 import { Touchable } from '@/components/controls/Touchable';
@@ -16,6 +16,7 @@ import { useIsListInSight } from './useIsListInSight';
 /** It lies over the foot of the list, so that its coming and going moves nothing. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const current = state.routes[state.index];
+  const lineCount = useAppSelector((app) => selectUnorderedLines(app).length);
   const isWide = useIsWide();
   const isListInSight = useIsListInSight(current && getFocusedRouteNameFromRoute(current));
   if (!isListInSight) return null;
@@ -32,19 +33,21 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
       }}
     >
       {state.routes.map((route) => {
+        const count = route.name === 'Shopping' ? lineCount : 0;
         const tone = route === current ? 'ink' : 'muted';
         return (
           <Touchable
             key={route.key}
             role="tab"
             label={route.name}
+            {...(count > 0 && describedByCount(count))}
             aria-selected={route === current}
             onPress={() => navigation.navigate(route.name)}
             className="flex-1 items-center justify-center gap-1"
           >
             <View>
               <Icon name={TABS[route.name as TabName].icon} size={22} tone={tone} />
-              {route.name === 'Shopping' && <LineCount />}
+              {count > 0 && <Badge count={count} />}
             </View>
             <Txt look={route === current ? 'pill' : 'label'} tone={tone} maxFontSizeMultiplier={1.2}>
               {route.name}
@@ -56,11 +59,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   );
 }
 
-function LineCount(): ReactNode {
-  const count = useAppSelector((state) => selectUnorderedLines(state).length);
-  if (count === 0) return null;
+const BADGE_ID = 'line-count';
+
+/** The tab keeps its name, and the count describes it. In a browser the name then has to be the tab's own text. */
+function describedByCount(count: number): object {
+  return Platform.OS === 'web'
+    ? { 'aria-label': undefined, 'aria-describedby': BADGE_ID }
+    : { accessibilityHint: `${count} to buy` };
+}
+
+function Badge({ count }: { count: number }): ReactNode {
   return (
-    <View className="absolute -top-1.5 left-4 w-12 items-start">
+    <View id={BADGE_ID} aria-hidden className="absolute -top-1.5 left-4 w-12 items-start">
       <View className="min-w-5 items-center rounded-full bg-action px-1 py-0.5">
         <Txt look="pill" tone="on-action" allowFontScaling={false}>
           {count}

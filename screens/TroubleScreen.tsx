@@ -52,7 +52,7 @@ export function TroubleScreen({ trouble, onRetry }: { trouble: Trouble; onRetry:
   return (
     <View className="flex-1" style={{ paddingTop: useSafeAreaInsets().top }}>
       <Scroller>
-        <EmptyState {...EXPLANATIONS[trouble]}>
+        <EmptyState isWholeScreen {...EXPLANATIONS[trouble]}>
           <Button label="Try again" kind="solid" onPress={onRetry} />
         </EmptyState>
       </Scroller>

@@ -27,7 +27,7 @@ export function PlanCard({ project, progress, readiness, selected, onPress }: Pr
   const facts = [
     project.title,
     STATUS_NAMES[project.status],
-    progress.total === 0 ? steps : `${progress.done} of ${progress.total} steps done`,
+    `steps: ${steps}`,
     isCompleted ? `cost ${cost}` : readinessText(readiness),
   ];
   return (
@@ -35,11 +35,9 @@ export function PlanCard({ project, progress, readiness, selected, onPress }: Pr
       <View className="gap-3 p-1">
         <View className="flex-row items-center gap-3">
           <Thumbnail path={project.targetPhotoPath} />
-          <View className="flex-1 items-start gap-1">
+          <View className="flex-1 flex-col-reverse items-start gap-1">
+            <Txt look="title">{project.title}</Txt>
             <StatusPill status={project.status} />
-            <Txt look="title" className="max-w-full">
-              {project.title}
-            </Txt>
           </View>
         </View>
         <StepBar progress={progress} />
@@ -48,7 +46,7 @@ export function PlanCard({ project, progress, readiness, selected, onPress }: Pr
           {isCompleted ? (
             <Figure label="Cost" value={cost} align="right" />
           ) : (
-            <Txt look="note" tone="muted" className="max-w-full pb-0.5">
+            <Txt look="note" tone="muted" className="pb-0.5">
               {readinessText(readiness)}
             </Txt>
           )}

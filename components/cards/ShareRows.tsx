@@ -3,7 +3,6 @@ import type { Share } from '@/domain/demand';
 import type { Id } from '@/domain/records';
 import { useNumberText } from '../feedback/numberText';
 import { LinkRow } from './LinkRow';
-import { StatusPill } from './Pill';
 
 interface Props {
   shares: readonly Share[];
@@ -18,7 +17,7 @@ export function ShareRows({ shares, unit, onOpenProject }: Props): ReactNode {
     <LinkRow
       key={project.id}
       title={project.title}
-      pill={<StatusPill status={project.status} />}
+      status={project.status}
       value={numbers.amount(quantity, unit)}
       onPress={() => onOpenProject(project.id)}
     />

@@ -5,6 +5,7 @@ import type { DecimalText, Item } from '@/domain/records';
 import { Txt } from '../controls/Txt';
 import { CATEGORY_NAMES, nameAndSize } from '../feedback/names';
 import { useNumberText } from '../feedback/numberText';
+import { Beside } from '../layout/Beside';
 import { Thumbnail } from '../photos/Thumbnail';
 import { Card } from './Card';
 import { ItemName } from './ItemName';
@@ -26,23 +27,27 @@ export function StockCard({ item, shortfall, selected, onPress }: Props): ReactN
     CATEGORY_NAMES[item.category],
     short,
   ];
+  const quantity = (
+    <Txt look="figure" className="text-right">
+      {numbers.quantity(item.quantity)}{' '}
+      <Txt look="note" tone="muted">
+        {item.unit}
+      </Txt>
+    </Txt>
+  );
   return (
     <Card label={facts.filter(Boolean).join(', ')} selected={selected} onPress={onPress}>
       <View className="flex-row items-center gap-3">
         <Thumbnail path={item.photoPath} placeholder={item.category} />
         <View className="flex-1">
-          <ItemName item={item} />
+          <Beside figure={quantity}>
+            <ItemName item={item} />
+          </Beside>
           <View className="mt-1 flex-row flex-wrap gap-1">
             <CategoryPill category={item.category} />
             {short !== null && <Pill hue="red" text={short} />}
           </View>
         </View>
-        <Txt look="figure" className="max-w-[34%] text-right">
-          {numbers.quantity(item.quantity)}{' '}
-          <Txt look="note" tone="muted">
-            {item.unit}
-          </Txt>
-        </Txt>
       </View>
     </Card>
   );

@@ -15,7 +15,7 @@ export function SearchBox({ value, onChange, onFocus }: Props): ReactNode {
     <View className="justify-center">
       <TextBox
         label="Search"
-        placeholder="Search name, size or notes"
+        placeholder="Name, size or notes"
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}

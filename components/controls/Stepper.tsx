@@ -16,7 +16,7 @@ export function Stepper({ subject, onStep, children }: Props): ReactNode {
     onStep(how);
   };
   return (
-    <View className="flex-row items-center gap-1">
+    <View className="flex-row items-center gap-2">
       <IconButton label={`Decrease ${subject}`} icon="minus" className="bg-raised" onPress={step('take')} />
       <View className="flex-1">{children}</View>
       <IconButton label={`Increase ${subject}`} icon="plus" className="bg-raised" onPress={step('add')} />

@@ -26,7 +26,7 @@ export function TextBox({ label, className = '', ...input }: TextBoxProps): Reac
       // react-native-web knows `submitBehavior` by its older name only.
       blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
       placeholderTextColor={usePalette().muted}
-      className={`min-h-touch min-w-0 rounded-field font-medium text-16 text-ink ${className}`}
+      className={`min-h-touch min-w-touch rounded-field web:scroll-mb-20 font-medium text-16 text-ink ${className}`}
       {...input}
     />
   );

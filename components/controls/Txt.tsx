@@ -36,5 +36,5 @@ interface Props extends TextProps {
 }
 
 export function Txt({ look = 'body', tone = 'ink', className = '', ...text }: Props): ReactNode {
-  return <Text className={`${LOOKS[look]} ${TONES[tone]} ${className}`} {...text} />;
+  return <Text className={`min-w-0 max-w-full ${LOOKS[look]} ${TONES[tone]} ${className}`} {...text} />;
 }

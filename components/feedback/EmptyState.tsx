@@ -8,21 +8,23 @@ interface Props {
   icon: IconName;
   title: string;
   message?: string;
+  /** There is no header above it. */
+  isWholeScreen?: boolean;
   /** Buttons. */
   children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, message, children }: Props): ReactNode {
+export function EmptyState({ icon, title, message, isWholeScreen, children }: Props): ReactNode {
   return (
-    <View className="max-w-[420px] items-center gap-3 self-center px-2 py-10">
+    <View className="w-full max-w-[420px] items-center gap-3 self-center px-2 py-10">
       <View className="size-20 items-center justify-center rounded-full bg-panel">
         <Icon name={icon} size={32} tone="muted" />
       </View>
-      <Txt look="title" className="max-w-full text-center">
+      <Txt role="heading" aria-level={isWholeScreen ? 1 : 2} look="title" className="text-center">
         {title}
       </Txt>
       {message !== undefined && (
-        <Txt look="prose" tone="muted" className="max-w-full text-center">
+        <Txt look="prose" tone="muted" className="text-center">
           {message}
         </Txt>
       )}

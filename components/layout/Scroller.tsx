@@ -1,17 +1,19 @@
 import type { ComponentType, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { ScrollViewProps } from 'react-native';
-import { KEYBOARD_HABITS } from './keyboardHabits';
+import { KEYBOARD_HABITS, KEYBOARD_SCROLLS } from './keyboardHabits';
 
 interface Props {
   scrollView?: ComponentType<ScrollViewProps>;
+  /** It may hold no controls. */
+  isReadOnly?: boolean;
   children: ReactNode;
 }
 
 /** Content that is not a long list, in one readable column. */
-export function Scroller({ scrollView: Scroll = ScrollView, children }: Props): ReactNode {
+export function Scroller({ scrollView: Scroll = ScrollView, isReadOnly, children }: Props): ReactNode {
   return (
-    <Scroll {...KEYBOARD_HABITS}>
+    <Scroll {...KEYBOARD_HABITS} {...(isReadOnly && KEYBOARD_SCROLLS)}>
       <View className="w-full max-w-[680px] gap-3 self-center px-gutter py-4">{children}</View>
     </Scroll>
   );

@@ -44,7 +44,7 @@ export function PhotoField({ path, intake, onRemove }: Props): ReactNode {
           <ButtonRow>
             <Button
               label="Take photo"
-              text={path === null ? undefined : 'Take'}
+              text="Take"
               icon="camera"
               disabled={intake.isBusy}
               onPress={intake.take}

@@ -29,7 +29,7 @@ export function Slide({ slide, onProportions }: Props): ReactNode {
     return (
       <View className="flex-1 items-center justify-center gap-3 px-16">
         <Icon name="image" size={40} tone="muted" />
-        <Txt look="display" className="max-w-full text-center">
+        <Txt look="display" className="text-center">
           {slide.standIn}
         </Txt>
       </View>

@@ -1,13 +1,22 @@
 import { useEffect } from 'react';
 
-/** A browser's back key is Escape. It is heard on the way down, because text boxes stop it on the way up. */
+/** As with Android's back, only the last to ask is told. */
+const listeners: (() => void)[] = [];
+
+// On the way down, because text boxes stop the event on its way up.
+document.addEventListener(
+  'keydown',
+  (event) => {
+    if (event.key === 'Escape' && !event.isComposing) listeners.at(-1)?.();
+  },
+  true,
+);
+
+/** A browser's back key is Escape. */
 export function useBackKey(onBack: (() => void) | undefined): void {
   useEffect(() => {
     if (!onBack) return;
-    const listener = (event: KeyboardEvent): void => {
-      if (event.key === 'Escape' && !event.isComposing) onBack();
-    };
-    document.addEventListener('keydown', listener, true);
-    return () => document.removeEventListener('keydown', listener, true);
+    listeners.push(onBack);
+    return () => void listeners.splice(listeners.lastIndexOf(onBack), 1);
   }, [onBack]);
 }

@@ -36,18 +36,16 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
         subject="quantity"
         onStep={(how) => write('change the quantity', adjustStock(item.id, how, ONE))}
       >
+        <Txt look="figure" aria-live="polite" className="py-2.5 text-center">
+          {inStock}
+        </Txt>
         <Touchable
           label="Adjust quantity"
-          accessibilityValue={{ text: inStock }}
           onPress={adjust}
-          className="justify-center rounded-field"
-        >
-          <Txt look="display" aria-live="polite" className="text-center">
-            {inStock}
-          </Txt>
-        </Touchable>
+          className="absolute inset-0 rounded-field border border-hairline active:bg-hairline"
+        />
       </Stepper>
-      <View className="flex-row justify-evenly gap-3 pt-1">
+      <View className="flex-row flex-wrap justify-evenly gap-x-3 pt-1">
         <Figure
           label={leavesOutPlanning ? 'Needed, without Planning' : 'Needed'}
           value={numbers.amount(need, item.unit)}

@@ -18,7 +18,7 @@ export function Overview({ project }: { project: Project }): ReactNode {
     selectTimeline(state, project.id).find((photo) => photo.photoPath !== null),
   );
   return (
-    <Scroller>
+    <Scroller isReadOnly>
       <LongTitle title={project.title} />
       <View className="flex-row gap-3">
         <Half title="Target" path={project.targetPhotoPath} description={project.title} />

@@ -42,6 +42,9 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
 
   const actions = (
     <>
+      <View className="px-1">
+        <StatusPill status={project.status} />
+      </View>
       {isOpen && (
         <IconButton
           label="Edit"
@@ -56,7 +59,6 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
     <Page title={project.title} onBack={navigation.goBack} actions={actions}>
       <View className="gap-1 px-gutter pt-3">
         <View className="flex-row flex-wrap items-center gap-2">
-          <StatusPill status={project.status} />
           {project.status === 'planning' && <Button label="Start" onPress={moveTo('active')} />}
           {project.status === 'active' && <Button label="Back to Planning" onPress={moveTo('planning')} />}
           {isOpen ? (

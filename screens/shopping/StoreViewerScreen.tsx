@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -10,6 +11,7 @@ import { PhotoProgress } from '@/components/photos/PhotoField';
 import { PhotoTroubleNotice } from '@/components/photos/PhotoTroubleNotice';
 import type { SlideContent } from '@/components/photos/Slide';
 import { ZoomStage } from '@/components/photos/ZoomStage';
+import { useBackKey } from '@/components/sheets/useBackKey';
 import { editItem } from '@/domain/inventory/items';
 import type { ShoppingLine } from '@/domain/shopping/list';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
@@ -46,6 +48,8 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
     await write('save the photo', editItem(itemId, { photoPath }));
     await dispatch(releasePhotos([photoPath]));
   });
+
+  useBackKey(useIsFocused() ? navigation.goBack : undefined);
 
   // Restocking beside the viewer can take its line off the list.
   const isGone = line === undefined;

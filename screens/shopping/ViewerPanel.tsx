@@ -6,6 +6,7 @@ import { NUMERIC, TextBox } from '@/components/controls/TextBox';
 import { Txt } from '@/components/controls/Txt';
 import { titlesOf } from '@/components/feedback/names';
 import { useNumberText } from '@/components/feedback/numberText';
+import { KEYBOARD_SCROLLS } from '@/components/layout/keyboardHabits';
 import { editItem } from '@/domain/inventory/items';
 import { optional } from '@/domain/reading';
 import type { ShoppingLine } from '@/domain/shopping/list';
@@ -27,7 +28,7 @@ export function ViewerPanel({ line, isAtSide }: { line: ShoppingLine; isAtSide: 
     <View
       className={`gap-2 rounded-card bg-panel px-gutter py-4 ${isAtSide ? 'w-[340px] max-w-[60%]' : 'max-h-[65%]'}`}
     >
-      <ScrollView tabIndex={0}>
+      <ScrollView {...KEYBOARD_SCROLLS}>
         <Txt look={item.size === null ? 'display' : 'name'}>{item.name}</Txt>
         {item.size !== null && <Txt look="display">{item.size}</Txt>}
         {item.notes !== null && (
@@ -41,14 +42,14 @@ export function ViewerPanel({ line, isAtSide }: { line: ShoppingLine; isAtSide: 
           <Figure label="For" value={titlesOf(line.demand.shares.map((share) => share.project))} />
         </View>
       </ScrollView>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
         <Txt look="label" tone="muted" aria-hidden>
           Unit price
         </Txt>
         <TextBox
           label="Unit price"
           placeholder="—"
-          className="flex-1 bg-raised px-3"
+          className="min-w-28 flex-1 bg-raised px-3"
           {...NUMERIC}
           {...price.box}
         />

@@ -5,6 +5,8 @@ import { ItemName } from '@/components/cards/ItemName';
 import { TotalFigure } from '@/components/cards/TotalFigure';
 import { Txt } from '@/components/controls/Txt';
 import { useNumberText } from '@/components/feedback/numberText';
+import { Beside } from '@/components/layout/Beside';
+import { KEYBOARD_SCROLLS } from '@/components/layout/keyboardHabits';
 import { RowList } from '@/components/layout/RowList';
 import { totalOf } from '@/domain/costs';
 import type { SummaryLine } from '@/domain/projects/summary';
@@ -17,22 +19,22 @@ export function CostSummary({ projectId }: { projectId: Id }): ReactNode {
   const lines = useAppSelector((state) => selectSummary(state, projectId));
 
   const header = (
-    <View className="flex-row items-center justify-between gap-3 rounded-card bg-panel p-4">
-      <Txt look="note" tone="muted" className="flex-1">
-        Read-only until it is reopened
-      </Txt>
-      <TotalFigure label="Total cost" total={totalOf(lines)} />
+    <View {...KEYBOARD_SCROLLS} className="rounded-card bg-panel p-4">
+      <Beside figure={<TotalFigure label="Total cost" total={totalOf(lines)} />}>
+        <Txt look="note" tone="muted">
+          Read-only until it is reopened
+        </Txt>
+      </Beside>
     </View>
   );
   const renderRow = (line: SummaryLine): ReactElement => (
-    <View className="flex-row items-center gap-3 border-b border-hairline py-3">
-      <View className="flex-1">
+    <View className="border-b border-hairline py-3">
+      <Beside figure={<CostFigure {...line} />}>
         <ItemName item={line} />
         <Txt look="note" tone="muted">
           {`Used ${numbers.amount(line.used, line.unit)}${line.itemId === null ? ' (deleted item)' : ''}`}
         </Txt>
-      </View>
-      <CostFigure {...line} />
+      </Beside>
     </View>
   );
   return <RowList rows={lines} keyOf={(line) => line.id} renderRow={renderRow} header={header} />;

@@ -9,6 +9,7 @@ import { Txt } from '@/components/controls/Txt';
 import { nameAndSize } from '@/components/feedback/names';
 import { useNumberText } from '@/components/feedback/numberText';
 import { errorOf } from '@/components/feedback/problemText';
+import { Beside } from '@/components/layout/Beside';
 import { ZERO } from '@/domain/numbers/decimal';
 import { isClamped, usageOf } from '@/domain/projects/completion';
 import type { Usage } from '@/domain/projects/completion';
@@ -31,22 +32,17 @@ export const UsageRow = memo(function UsageRow({ item, requirement, text, onType
       <View>
         <ItemName item={item} />
       </View>
-      <View className="flex-row gap-4">
-        <View className="flex-1">
-          <Field
-            label={`Used ${nameAndSize(item)}`}
-            caption={`Used (${item.unit})`}
-            value={text}
-            error={errorOf(used, numbers)}
-            hint={numbers.readsAs(text, numbers.readQuantity)}
-            onChangeText={(typed) => onType(requirement.id, typed)}
-            {...NUMERIC}
-          />
-        </View>
-        <View className="flex-1 pt-6">
-          {usage && <CostFigure unitPrice={item.unitPrice} unit={item.unit} cost={usage.cost} />}
-        </View>
-      </View>
+      <Beside figure={<CostFigure unitPrice={item.unitPrice} unit={item.unit} cost={usage?.cost ?? null} />}>
+        <Field
+          label={`Used ${nameAndSize(item)}`}
+          caption={`Used (${item.unit})`}
+          value={text}
+          error={errorOf(used, numbers)}
+          hint={numbers.readsAs(text, numbers.readQuantity)}
+          onChangeText={(typed) => onType(requirement.id, typed)}
+          {...NUMERIC}
+        />
+      </Beside>
       {usage && <StockLeft usage={usage} />}
     </View>
   );

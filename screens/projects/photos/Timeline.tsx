@@ -37,7 +37,7 @@ export function Timeline({ projectId, isOpen }: { projectId: Id; isOpen: boolean
 
   const renderRow = (photo: ProgressPhoto): ReactElement => (
     <Card
-      label={`View photo: ${describe(photo)}`}
+      label={`View photo: ${[photo.caption, timeOf(photo)].filter(Boolean).join(', ')}`}
       onPress={() => view(photo)}
       after={
         isOpen && (

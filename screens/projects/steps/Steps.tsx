@@ -6,7 +6,7 @@ import type { DragEndParams, RenderItemParams } from 'react-native-draggable-fla
 import { GUTTER, TOUCH_TARGET } from '@/assets/theme/tokens';
 import { StepProgress } from '@/components/cards/StepBar';
 import { AddBox } from '@/components/controls/AddBox';
-import { KEYBOARD_HABITS } from '@/components/layout/keyboardHabits';
+import { KEYBOARD_HABITS, KEYBOARD_SCROLLS } from '@/components/layout/keyboardHabits';
 import { LIST_PADDING } from '@/components/layout/RowList';
 import { addStep, moveStep, progressOf } from '@/domain/projects/steps';
 import type { Id, Step } from '@/domain/records';
@@ -62,6 +62,7 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
         containerStyle={FILL}
         contentContainerStyle={LIST_PADDING}
         {...KEYBOARD_HABITS}
+        {...(!isOpen && KEYBOARD_SCROLLS)}
       />
     </>
   );
