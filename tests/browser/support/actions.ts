@@ -96,3 +96,9 @@ export async function openChooser(app: App) {
 export async function choosePhoto(app: App, file: PictureFile) {
   await (await openChooser(app)).setFiles(file);
 }
+
+/** Chooses a form's first photo and waits until it is prepared, which for the largest takes a while. */
+export async function attachPhoto(app: App, file: PictureFile) {
+  await choosePhoto(app, file);
+  await app.button('Remove photo').waitFor({ timeout: 60_000 });
+}

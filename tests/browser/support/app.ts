@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import type { BrowserContext, Locator, Page } from '@playwright/test';
 import type { Rows } from '../../support/rows';
-import { launch } from './launch';
+import { kill, launch } from './launch';
 import type { Device } from './launch';
 import { SITE_URL } from './site';
 import { seed, startApp } from './storage';
@@ -39,6 +39,12 @@ export class App {
 
   async restart() {
     await this.context.close();
+    await this.start();
+  }
+
+  /** Ends the browser with no chance to finish what it is writing, and starts it again. */
+  async killAndRestart() {
+    await kill(this.context);
     await this.start();
   }
 

@@ -21,3 +21,19 @@ export function launch(profile: string, device: Device = {}): Promise<BrowserCon
     args: ['--use-fake-device-for-media-stream', ...(device.args ?? [])],
   });
 }
+
+/** Kills this browser's own processes, which it lists itself. */
+export async function kill(context: BrowserContext): Promise<void> {
+  const session = await context.browser().newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
+  const closed = context.waitForEvent('close');
+  for (const { id } of processInfo) {
+    try {
+      process.kill(id, 'SIGKILL');
+    } catch (error) {
+      // A child can be gone already, with its parent.
+      if (error.code !== 'ESRCH') throw error;
+    }
+  }
+  await closed;
+}

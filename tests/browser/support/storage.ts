@@ -8,12 +8,13 @@ import { putting } from '../../support/rows';
 import type { Rows } from '../../support/rows';
 import { SITE_URL } from './site';
 
-/** The bytes of a real database that holds these rows. */
-export async function databaseOf(rows: Rows): Promise<Buffer> {
+/** The bytes of a real database that holds these rows, after `sql` has been run on it. */
+export async function databaseOf(rows: Rows, sql = ''): Promise<Buffer> {
   const folder = mkdtempSync(join(tmpdir(), 'materials-'));
   const file = join(folder, 'materials.db');
   const driver = openNodeDriver(file);
   await createSqliteRepository(async () => driver, createKeyValues()).apply(putting(rows));
+  await driver.execAsync(sql);
   driver.close();
   const bytes = readFileSync(file);
   rmSync(folder, { recursive: true });

@@ -1,0 +1,82 @@
+import { anItem, aProject, aRequirement } from '../support/rows';
+import { openList, save } from './support/actions';
+import { expect, test } from './support/app';
+import type { App } from './support/app';
+import { figure, namesFromTop } from './support/places';
+
+const expectInStock = (app: App, amount: string) => expect(app.button('Adjust quantity')).toHaveText(amount);
+
+async function openScrews(app: App, quantity: string) {
+  await app.seed({ items: [anItem({ name: 'Screw', quantity })] });
+  await app.card('Screw').click();
+}
+
+test('the detail shows what is needed, and leads to the projects and the other sizes', async ({ app }) => {
+  const screw = (size: string, quantity: string) => anItem({ id: size, name: 'Screw', size, quantity });
+  await app.seed({
+    items: [screw('4x100', '7'), screw('4x40', '2'), screw('4x30', '60'), anItem()],
+    projects: [aProject({ title: 'Shelf' })],
+    requirements: [aRequirement({ itemId: '4x40', requiredQty: '5' })],
+  });
+  await app.press('Screw 4x40, 2 pcs, Lumber, 3 short');
+  await expect(figure(app, 'Needed')).toHaveText('5 pcs');
+  await expect(figure(app, 'To buy')).toHaveText('3 pcs');
+  await expect
+    .poll(() => namesFromTop(app.button(/ pcs$/)))
+    .toEqual(['Shelf, 5 pcs', '4x30, 60 pcs', '4x100, 7 pcs']);
+
+  await app.press('Shelf, 5 pcs');
+  await expect(app.role('heading', 'Shelf')).toBeVisible();
+  await app.press('Back');
+  await app.press('4x30, 60 pcs');
+  await expect(figure(app, 'Size')).toHaveText('4x30');
+  await expect(figure(app, 'Spare')).toHaveText('60 pcs');
+});
+
+test('the adjust sheet shows the result first, then adds, takes off or sets', async ({ app }) => {
+  await openScrews(app, '10');
+  for (const [how, amount, result] of [
+    ['Add', '200', '210 pcs'],
+    ['Take off', '1 1/2', '208.5 pcs'],
+    ['Set', '1,250', '1,250 pcs'],
+  ]) {
+    await app.press('Adjust quantity');
+    await app.role('radio', how).click();
+    await app.field('Amount').fill(amount);
+    await expect(app.role('dialog', 'Screw')).toContainText(`afterwards${result}`);
+    await save(app);
+    await expectInStock(app, result);
+  }
+  await openList(app, 'Inventory');
+  await expect(app.card('Screw, 1,250 pcs')).toBeVisible();
+});
+
+test('the adjust sheet refuses to go below nothing or over the limit', async ({ app }) => {
+  await openScrews(app, '10');
+  await app.press('Adjust quantity');
+  for (const [how, amount, refusal] of [
+    ['Take off', '11', 'Too large: the most is 10'],
+    ['Add', '99990', 'Screw would be over the limit of 99,999 pcs'],
+    ['Set', '-1', 'This cannot be negative'],
+  ]) {
+    await app.role('radio', how).click();
+    await app.field('Amount').fill(amount);
+    await app.press('Save');
+    await expect(app.role('alert')).toContainText(refusal);
+  }
+  await app.press('Cancel');
+  await expectInStock(app, '10 pcs');
+});
+
+test('− stops at 0, and each of twenty fast taps on + counts', async ({ app }) => {
+  await openScrews(app, '0.5');
+  await app.press('Decrease quantity');
+  await expectInStock(app, '0 pcs');
+
+  const { x, y, width, height } = await app.button('Increase quantity').boundingBox();
+  for (let tap = 0; tap < 20; tap++) await app.page.touchscreen.tap(x + width / 2, y + height / 2);
+  await expectInStock(app, '20 pcs');
+
+  await app.restart();
+  await expect(app.card('Screw, 20 pcs')).toBeVisible();
+});
