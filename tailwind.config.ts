@@ -24,7 +24,7 @@ export default {
     fontWeight: {},
     fontSize: mapValues<number, [string, string]>(TEXT_SIZES, (line, size) => [`${size}px`, px(line)]),
     borderRadius: mapValues(RADII, px),
-    boxShadow: { raised: '0px 2px 6px #0000001A', floating: '0px 3px 8px #00000040' },
+    boxShadow: { card: '0px 2px 6px #0000001A', floating: '0px 3px 8px #00000040' },
     spacing: {
       ...Object.fromEntries(steps.map((step) => [step, px(step * 4)])),
       gutter: px(GUTTER),

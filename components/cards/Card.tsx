@@ -3,7 +3,7 @@ import { Animated, View } from 'react-native';
 import { Touchable } from '../controls/Touchable';
 import { usePressSpring } from '../controls/usePressSpring';
 
-const GROUNDS = { outlined: 'bg-page', filled: 'bg-panel', raised: 'bg-panel shadow-raised' };
+const GROUNDS = { outlined: 'bg-page', filled: 'bg-panel', raised: 'bg-panel shadow-card' };
 
 interface Props {
   label: string;

@@ -2,23 +2,44 @@ import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { CoveredProps } from './Covered';
 
-/** In a browser it is kept from the keyboard too, and the focus comes back to where it was. */
+function canHoldFocus(element: Element | null): element is HTMLElement {
+  return (
+    element !== null &&
+    element !== document.body &&
+    element.isConnected &&
+    !element.closest('[inert], :disabled')
+  );
+}
+
+/** In a browser it is kept from the keyboard too, and whatever is in front holds on to the focus. */
 export function Covered({ covered, showsThrough, children }: CoveredProps): ReactNode {
+  const frame = useRef<HTMLDivElement>(null);
   const lastFocused = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (covered) return;
-    const focused = document.activeElement;
-    const isFocusLost = focused === document.body || focused?.closest('[inert]');
-    if (isFocusLost) lastFocused.current?.focus({ preventScroll: true });
+    if (covered || !frame.current) return;
+    const reclaim = (): void => {
+      if (canHoldFocus(document.activeElement)) return;
+      [lastFocused.current, frame.current].find(canHoldFocus)?.focus({ preventScroll: true });
+    };
+    reclaim();
+
+    // The focused control may go, or be disabled, by its own action.
+    const observer = new MutationObserver(() => {
+      if (lastFocused.current && !canHoldFocus(lastFocused.current)) reclaim();
+    });
+    observer.observe(frame.current, { subtree: true, childList: true, attributeFilter: ['disabled'] });
+    return () => observer.disconnect();
   }, [covered]);
 
   return (
     <div
+      ref={frame}
+      tabIndex={-1}
       inert={covered}
       aria-hidden={covered}
       onFocus={(event) => (lastFocused.current = event.target)}
-      className={`absolute inset-0 flex flex-col ${covered && !showsThrough ? 'invisible' : ''}`}
+      className={`absolute inset-0 flex flex-col outline-none ${covered && !showsThrough ? 'invisible' : ''}`}
     >
       {children}
     </div>
