@@ -51,7 +51,8 @@ function tidyUp(draft: Draft | null): Job {
         .list()
         .then((paths) => dispatch(removeUnnamed(paths.filter((path) => path !== draft?.photoPath)))),
       photos.clearCaches(),
-      draft && repository.saveDraft(null),
+      // Also a draft that could not be read, which must not come back once its photo is swept.
+      repository.saveDraft(null),
     ]);
   };
 }

@@ -2,6 +2,7 @@ import { unnamedPhotos } from '@/domain/photos';
 import type { PhotoPath } from '@/domain/records';
 import { PhotoError } from '@/lib/ports';
 import type { PhotoFault } from '@/lib/ports';
+import { isMirroring } from './slices/session';
 import type { Job } from './store';
 
 export type SavedPhoto =
@@ -28,6 +29,8 @@ export function releasePhotos(paths: readonly PhotoPath[]): Job {
 /** For jobs that hold the queue. A file that will not go is left to the sweep at the next start. */
 export function removeUnnamed(paths: readonly PhotoPath[]): Job {
   return async (_dispatch, getState, { photos }) => {
-    await Promise.allSettled(unnamedPhotos(paths, getState().records).map((path) => photos.remove(path)));
+    const { session, records } = getState();
+    if (!isMirroring(session)) return;
+    await Promise.allSettled(unnamedPhotos(paths, records).map((path) => photos.remove(path)));
   };
 }

@@ -7,6 +7,7 @@ import { StorageError } from '@/lib/ports';
 import type { StorageFault } from '@/lib/ports';
 import { removeUnnamed } from './photos';
 import { committed } from './slices/records';
+import { isMirroring } from './slices/session';
 import { settingsSaved } from './slices/settings';
 import type { Job } from './store';
 
@@ -18,13 +19,16 @@ export function faultOf(error: unknown): StorageFault {
   return error instanceof StorageError ? error.fault : 'failed';
 }
 
+function notStored(fault: StorageFault): Outcome<never> {
+  return { ok: false, failure: { kind: 'not-stored', fault } };
+}
+
 /** Waits for its turn in the queue, and turns a storage error into an outcome. */
 export function inTurn<T>(job: Job<Outcome<T>>): Job<Outcome<T>> {
-  return (dispatch, _getState, { enqueue }) =>
-    enqueue(() => dispatch(job)).catch((error: unknown) => ({
-      ok: false,
-      failure: { kind: 'not-stored', fault: faultOf(error) },
-    }));
+  return (dispatch, getState, { enqueue }) =>
+    enqueue(async () => (isMirroring(getState().session) ? dispatch(job) : notStored('failed'))).catch(
+      (error: unknown) => notStored(faultOf(error)),
+    );
 }
 
 export const DONE: Outcome = { ok: true, value: undefined };

@@ -10,6 +10,11 @@ export type Session =
   | { readonly phase: 'ready'; readonly draft: Draft | null }
   | { readonly phase: 'blocked'; readonly obstacle: Obstacle };
 
+/** Until then the store says nothing about the database, so nothing may be written or removed on its word. */
+export function isMirroring(session: Session): boolean {
+  return session.phase === 'ready';
+}
+
 export const sessionSlice = createSlice({
   name: 'session',
   initialState: { phase: 'loading' } as Session,
