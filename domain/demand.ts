@@ -1,5 +1,5 @@
 import { weakMapMemoize } from 'reselect';
-import { excess, sum, ZERO } from './numbers/decimal';
+import { excess, plus, ZERO } from './numbers/decimal';
 import type { DecimalText, Id, Item, Project, Records, Requirement, Table } from './records';
 import { compareText } from './sorting';
 
@@ -35,16 +35,21 @@ export function shortfallOf(item: Item, records: Records, includePlanning: boole
 const sumDemand = weakMapMemoize(
   (requirements: Table<Requirement>, projects: Table<Project>, includePlanning: boolean): DemandByItem => {
     const demand = new Map<Id, { need: DecimalText; shares: Share[] }>();
-    for (const { projectId, itemId, requiredQty: quantity } of requirements.values()) {
+    for (const row of requirements.values()) {
+      // Most rows are completed ones, which show that without a look at their project.
+      if (row.usedQty !== null) continue;
+      const { projectId, itemId, requiredQty: quantity } = row;
       const project = projects.get(projectId);
       if (!project || !itemId || !counts(project, includePlanning)) continue;
-      const shares = demand.get(itemId)?.shares;
-      if (shares) shares.push({ project, quantity });
-      else demand.set(itemId, { need: quantity, shares: [{ project, quantity }] });
-    }
-    for (const shared of demand.values()) {
-      if (shared.shares.length === 1) continue;
-      shared.need = sum(shared.shares.sort(oldestFirst).map((share) => share.quantity));
+
+      const known = demand.get(itemId);
+      if (known) {
+        known.need = plus(known.need, quantity);
+        known.shares.push({ project, quantity });
+        known.shares.sort(oldestFirst);
+      } else {
+        demand.set(itemId, { need: quantity, shares: [{ project, quantity }] });
+      }
     }
     return demand;
   },

@@ -1,3 +1,5 @@
+import { turnover } from './turnover';
+
 export type Comparator<T> = (a: T, b: T) => number;
 
 /** Code-unit order, which is the order in time for ISO instants. */
@@ -7,16 +9,12 @@ export function compareText(a: string, b: string): number {
 
 const MOST_INSERTIONS = 32;
 
-/**
- * A sort that remembers its last result. Rows are immutable and an action replaces few of them,
- * so only the new ones have to find their place.
- */
+/** A sort that remembers its last result, so that only new rows have to find their place. */
 export function keepSorted<T>(compare: Comparator<T>): (rows: Iterable<T>) => readonly T[] {
   let sorted: T[] = [];
   return (rows) => {
-    const fresh = new Set(rows);
-    const kept = sorted.filter((row) => fresh.delete(row));
-    if (fresh.size > MOST_INSERTIONS) {
+    const { kept, fresh } = turnover(sorted, rows);
+    if (fresh.length > MOST_INSERTIONS) {
       sorted = [...kept, ...fresh].sort(compare);
     } else {
       for (const row of fresh) kept.splice(placeOf(row, kept, compare), 0, row);

@@ -1,4 +1,5 @@
 import type { Item } from '../records';
+import { memoized } from './memo';
 import { plainText } from './text';
 
 type Named = Pick<Item, 'name'>;
@@ -6,6 +7,11 @@ type Sized = Pick<Item, 'name' | 'size'>;
 
 // A space between two numbers is kept: 1 1/4 is not 11/4, and "4, 5" is not 4,5.
 const SPACE = /(\d[.,]?)\s(?=\d)|\s/g;
+
+// Remembered by text, since one item is compared with the whole shelf after every change.
+const unspaced = memoized((text: string): string =>
+  plainText(text).replace(SPACE, (_, numberEnd?: string) => (numberEnd ? `${numberEnd} ` : '')),
+);
 
 export function sameName(a: Named, b: Named): boolean {
   return unspaced(a.name) === unspaced(b.name);
@@ -17,8 +23,4 @@ export function sameNameAndSize(a: Sized, b: Sized): boolean {
 
 export function sameUnit(a: string, b: string): boolean {
   return plainText(a) === plainText(b);
-}
-
-function unspaced(text: string): string {
-  return plainText(text).replace(SPACE, (_, numberEnd?: string) => (numberEnd ? `${numberEnd} ` : ''));
 }

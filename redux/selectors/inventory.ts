@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Id, Item, Table } from '@/domain/records';
 import { sameName } from '@/domain/sizes/identity';
 import { itemComparator } from '@/domain/sizes/order';
@@ -29,6 +29,8 @@ const selectSearchResult = createSelector(
     (state.settings.itemOrder === 'name' ? selectItemsByName : selectItemsByRecency)(state),
   (state: AppState) => state.filters.query,
   searchItems,
+  // The default would keep the result of every query until an item changes.
+  { memoize: lruMemoize },
 );
 
 /** What the inventory shows, and how much the category filter keeps from it. */

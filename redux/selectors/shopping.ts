@@ -1,5 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { totalOf } from '@/domain/costs';
+import { keepTotal } from '@/domain/costs';
 import type { Id, Records } from '@/domain/records';
 import { aisleOrder, shoppingLineOf, shoppingLines } from '@/domain/shopping/list';
 import type { ShoppingLine } from '@/domain/shopping/list';
@@ -14,7 +14,7 @@ export const selectIncludePlanning = (state: AppState): boolean => state.setting
 
 export const selectUnorderedLines = createSelector(selectRecords, selectIncludePlanning, shoppingLines);
 
-export const selectEstimate = createSelector(selectUnorderedLines, totalOf);
+export const selectEstimate = createSelector(selectUnorderedLines, keepTotal());
 
 const selectAisleSorter = createSelector(selectItemComparator, (compare) => keepSorted(aisleOrder(compare)));
 
