@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import * as fc from 'fast-check';
+import { Decimal } from '@/domain/numbers/decimal';
+import { materialsOf } from '@/domain/projects/materials';
+import { reopenProject } from '@/domain/projects/reopen';
+import { aisleOrder } from '@/domain/shopping/list';
+import { eraseEverything, start } from '@/redux/lifecycle';
+import { selectItemComparator } from '@/redux/selectors/inventory';
+import { selectEstimate, selectLines, selectStranded } from '@/redux/selectors/shopping';
+import { ACTION_NAMES, ACTIONS } from './support/actions';
+import type { ActionName, Choices } from './support/actions';
+import { expectedList, scaled } from './support/bigIntList';
+import { repositoryOf } from './support/device';
+import { expectExactlyNamedPhotos, expectStoreEqualsDatabase } from './support/invariants';
+import { startOn } from './support/testApp';
+import type { TestApp } from './support/testApp';
+import { aWorkshop } from './support/workshop';
+
+jest.setTimeout(120_000);
+
+const SEED = 20270106;
+const MOST_STORED = scaled('99999');
+const MOVING_PURCHASES: string[] = ['restock', 'restock stranded ticks', 'undo a restock'];
+
+const decimalText = (most: number, places: number) =>
+  fc.nat(most).map((digits) => new Decimal(digits).div(10 ** places).toFixed());
+
+const quantity = fc.oneof(
+  { arbitrary: decimalText(8, 0), weight: 5 },
+  { arbitrary: decimalText(20_000, 3), weight: 4 },
+  { arbitrary: fc.constantFrom('99999', '99998.999', '50000'), weight: 1 },
+);
+
+const choices = fc.record<Choices>({
+  nth: fc.nat(11),
+  otherNth: fc.nat(11),
+  quantity,
+  unitPrice: fc.oneof(decimalText(99_999, 2), fc.constantFrom(null, '0', '999999999.99')),
+  how: fc.constantFrom('add', 'take', 'set'),
+});
+
+const EVERY_ACTION = {
+  ...ACTIONS,
+  'start again': (app: TestApp) => app.dispatch(start()).then(() => ({ ok: true })),
+  'delete all data': (app: TestApp) => app.dispatch(eraseEverything()),
+};
+
+const sequenceOf = <Name>(name: fc.Arbitrary<Name>, maxLength: number) =>
+  fc.array(fc.tuple(name, choices), { maxLength, size: 'max' });
+
+const writes = fc.constantFrom<ActionName>(...ACTION_NAMES);
+const anyAction = fc.oneof(
+  { arbitrary: writes, weight: 97 },
+  { arbitrary: fc.constant('start again' as const), weight: 2 },
+  { arbitrary: fc.constant('delete all data' as const), weight: 1 },
+);
+
+function shownList({ state }: TestApp) {
+  const lines = selectLines(state).map(({ item, demand, shortfall, quantity, cost }) => {
+    const projects = demand.shares.map(({ project }) => project.id).sort();
+    return [item.id, { shortfall, quantity, cost, projects }];
+  });
+  const stranded = selectStranded(state).map(({ item }) => item.id);
+  return { lines: Object.fromEntries(lines), stranded: stranded.sort(), estimate: selectEstimate(state) };
+}
+
+function expectAisleOrder({ state }: TestApp) {
+  const lines = selectLines(state);
+  expect(lines).toEqual([...lines].sort(aisleOrder(selectItemComparator(state))));
+}
+
+/** Each item's stock, with the ticked purchases of those items that `counts`. */
+function owned({ records, ticked }: TestApp, counts: (itemId: string) => boolean = () => true) {
+  return [...records.items.values()].map(({ id, quantity }) =>
+    String(scaled(quantity) + (counts(id) ? scaled(ticked[id]) : 0n)),
+  );
+}
+
+function overLimit({ records: { items, requirements }, ticked }: TestApp) {
+  return [
+    ...[...items.values()].map((item) => item.quantity),
+    ...[...requirements.values()].map((row) => row.requiredQty),
+    ...Object.values(ticked),
+  ].filter((stored) => scaled(stored) > MOST_STORED);
+}
+
+test('after every action of any sequence, the list is exact and the store, database and photos agree', async () => {
+  const effective = new Set<string>();
+
+  const holds = fc.asyncProperty(sequenceOf(anyAction, 40), async (sequence) => {
+    const app = await startOn(await aWorkshop());
+    let before = await repositoryOf(app.device).load();
+    for (const [name, chosen] of sequence) {
+      const ownedBefore = owned(app);
+      const { ok } = await EVERY_ACTION[name](app, chosen);
+
+      const after = await expectStoreEqualsDatabase(app);
+      expect(shownList(app)).toEqual(expectedList(after.records, after.settings.includePlanning));
+      expectAisleOrder(app);
+      await expectExactlyNamedPhotos(app);
+      expect(overLimit(app)).toEqual([]);
+      if (MOVING_PURCHASES.includes(name)) expect(owned(app)).toEqual(ownedBefore);
+
+      if (!ok) expect(after).toEqual(before);
+      else if (!isDeepStrictEqual(after, before)) effective.add(name);
+      before = after;
+    }
+  });
+  await fc.assert(holds, { seed: SEED, numRuns: 80 });
+
+  expect([...effective].sort()).toEqual(Object.keys(EVERY_ACTION).sort());
+});
+
+test('Complete and then Reopen leaves all stock as it was, apart from ticked purchases taken in', async () => {
+  const met = new Set<string>();
+
+  const holds = fc.asyncProperty(sequenceOf(writes, 15), quantity, async (sequence, used) => {
+    const app = await startOn(await aWorkshop());
+    for (const [name, chosen] of sequence) await ACTIONS[name](app, chosen);
+
+    for (const { id, status } of app.records.projects.values()) {
+      if (status === 'completed') continue;
+      const itemIds = materialsOf(id, app.records).map(({ item }) => item.id);
+      const expected = owned(app, (itemId) => itemIds.includes(itemId));
+      const outcome = await app.attempt(app.completing(id, used));
+      if (!outcome.ok) {
+        expect(outcome.failure.kind).toBe('over-limit');
+        continue;
+      }
+      if (outcome.value.length > 0) met.add('a purchase');
+      for (const { requirement } of materialsOf(id, app.records)) {
+        met.add(requirement.deductedQty === used ? 'enough stock' : 'too little stock');
+      }
+
+      await app.do(reopenProject(id));
+      expect(owned(app, () => false)).toEqual(expected);
+    }
+  });
+  await fc.assert(holds, { seed: SEED, numRuns: 60 });
+
+  expect([...met].sort()).toEqual(['a purchase', 'enough stock', 'too little stock']);
+});
