@@ -6,4 +6,27 @@ const core = {
   transform: { '\\.[jt]sx?$': ['babel-jest', { configFile: false, presets: ['babel-preset-expo'] }] },
 };
 
-module.exports = { projects: [core] };
+// These are published as modules or as source, which Node cannot run as it is.
+const UNCOMPILED =
+  '@?react-native|@?expo|@react-navigation|standard-navigation|nativewind|@gorhom|@shopify|@reduxjs|immer|react-redux|react-error-boundary';
+
+/** The screens on one kind of phone. A test named `.android.test.ts` runs on that kind only. */
+function phone(platform) {
+  const other = platform === 'ios' ? 'android' : 'ios';
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/tests/screens/*.test.ts'],
+    testPathIgnorePatterns: [`\\.${other}\\.test\\.ts$`],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/reanimated/plugin/', '/babel-preset/'],
+    moduleNameMapper: {
+      '^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '<rootDir>/node_modules/$1/src',
+    },
+    globalSetup: '<rootDir>/tests/screens/support/runTailwind.js',
+    setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/screens/support/setUp.ts'],
+  };
+}
+
+module.exports = { projects: [core, phone('ios'), phone('android')] };

@@ -1,0 +1,177 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { anItem, aProgressPhoto, aRequirement, aTick } from '../support/rows';
+import type { Rows } from '../support/rows';
+import { launch } from './support/app';
+import { happen } from './support/phone';
+import {
+  box,
+  button,
+  checkbox,
+  expectAlert,
+  expectText,
+  fill,
+  namesOf,
+  openProject,
+  openTab,
+  shownPhotos,
+  tap,
+  tapFast,
+} from './support/user';
+import { BOARD, board, shelf, shortOfBoards, steps } from './support/workshop';
+
+async function launchInProject(rows: Rows, segment?: string) {
+  const app = await launch({ projects: [shelf], ...rows });
+  await openProject(segment);
+  return app;
+}
+
+describe('materials', () => {
+  test('a new item is created with none in stock, and then needed', async () => {
+    await launchInProject({});
+    await tap('Add material', 'New item');
+    await fill({ Name: 'Hinge' });
+    await tap('Save');
+    await fill({ 'Required quantity': '4' });
+    await tap('Save');
+    expect(button('Hinge, required 4 pcs, in stock 0 pcs, short 4 pcs')).toBeOnTheScreen();
+  });
+
+  test('an item that is added again is merged, once for a double tap', async () => {
+    const app = await launchInProject(shortOfBoards);
+    await tap('Add material', /^Pine board/);
+    await fill({ 'Required quantity': '2' });
+    await tapFast('Save');
+    expect(await app.stored('requirements')).toMatchObject([{ requiredQty: '7' }]);
+  });
+
+  test('a row refuses 0, and can be removed', async () => {
+    await launchInProject(shortOfBoards);
+    await tap(/^Pine board/);
+    await fill({ 'Required quantity': '0' });
+    await tap('Save');
+    expectAlert('This must be more than 0');
+
+    await tap('Remove');
+    expectText('Nothing listed yet');
+  });
+});
+
+describe('steps', () => {
+  test('a step that is lifted by its handle and dropped elsewhere stays there', async () => {
+    const app = await launchInProject({ steps }, 'Steps');
+    await fireEvent(screen.getByLabelText('Drag Measure', { includeHiddenElements: true }), 'pressIn');
+    // Jest has no finger to move, so the list's own report stands in for the drop.
+    const [list] = screen.container.queryAll((view) => view.props.onDragEnd !== undefined);
+    expect(list).toHaveProp('scrollEnabled', false);
+    await happen(() => list.props.onDragEnd({ from: 0, to: 2, data: [1, 2, 0, 3].map((at) => steps[at]) }));
+
+    await app.restart();
+    await openProject('Steps');
+    expect(namesOf('checkbox')).toEqual(['Cut', 'Sand', 'Measure', 'Paint']);
+  });
+
+  test('a step is moved, renamed and deleted from its sheet', async () => {
+    await launchInProject({ steps }, 'Steps');
+    await tap('Edit step Sand', 'Move up', 'Move up');
+    expect(button('Move up')).toBeDisabled();
+    await fill({ Step: 'Plane' });
+    await tap('Save', 'Edit step Cut', 'Delete');
+    expect(namesOf('checkbox')).toEqual(['Plane', 'Measure', 'Paint']);
+  });
+
+  test('a step that cannot be stored stays in its box', async () => {
+    const app = await launchInProject({}, 'Steps');
+    await app.refuseWrites();
+    await fill({ 'New step': 'Cut' });
+    await tap('Add step');
+
+    expectAlert(/^Could not add the step/);
+    expect(box('New step')).toHaveDisplayValue('Cut');
+  });
+});
+
+describe('completion', () => {
+  const tenInStock = { ...shortOfBoards, items: [{ ...board, quantity: '10' }] };
+
+  test('a double tap on Confirm takes the materials off once', async () => {
+    const app = await launchInProject(tenInStock);
+    await tap('Complete');
+    await tapFast('Confirm');
+
+    expectText('Total cost');
+    expect(await app.stock()).toEqual(['5']);
+  });
+
+  test('warns before stock is clamped, and Reopen gives back only what was there', async () => {
+    const app = await launchInProject(shortOfBoards);
+    await tap('Complete');
+    expectText('Only 2 pcs in stock, so 0 will be left.');
+    await tap('Confirm');
+    expect(await app.stock()).toEqual(['0']);
+
+    await tap('Reopen', 'Reopen');
+    expect(await app.stock()).toEqual(['2']);
+  });
+
+  test('takes ticked purchases in first, and says so', async () => {
+    const app = await launchInProject({ ...shortOfBoards, ticks: [aTick({ boughtQty: '4' })] });
+    await tap('Complete', 'Confirm');
+
+    expectText(`First added what you bought: 4 pcs of ${BOARD}`);
+    expect(await app.stock()).toEqual(['1']);
+  });
+
+  test('refuses a negative quantity', async () => {
+    const app = await launchInProject(tenInStock);
+    await tap('Complete');
+    await fill({ [`Used ${BOARD}`]: '-1' });
+    await tap('Confirm');
+
+    expectAlert('This cannot be negative');
+    expect(await app.stock()).toEqual(['10']);
+  });
+
+  test.each([
+    ['Keep my tools', '1', 'completed'],
+    ['Use them up', '0', 'completed'],
+    ['Cancel', '1', 'active'],
+  ])('asks about tools: “%s” leaves %s saw and the project %s', async (answer, stock, status) => {
+    const app = await launchInProject({
+      items: [anItem({ name: 'Saw', category: 'tools', quantity: '1' })],
+      requirements: [aRequirement({ requiredQty: '1' })],
+    });
+    await tap('Complete', 'Confirm', answer);
+
+    expect(await app.stock()).toEqual([stock]);
+    expect(await app.stored('projects')).toMatchObject([{ status }]);
+  });
+
+  test('a completed project’s steps and photos are read-only', async () => {
+    await launchInProject({ steps });
+    await tap('Complete', 'Confirm');
+    await openTab('Steps');
+    expect(checkbox('Cut')).toBeDisabled();
+    await openTab('Photos');
+    expect(namesOf('button')).not.toContain('Add photo');
+  });
+});
+
+describe('with a target and a progress photo', () => {
+  const photographed = {
+    projects: [{ ...shelf, targetPhotoPath: 'photo-1.jpg' }],
+    progressPhotos: [aProgressPhoto({ photoPath: 'photo-2.jpg' })],
+  };
+
+  test('the overview shows them side by side', async () => {
+    await launchInProject(photographed, 'Overview');
+    expect(shownPhotos()).toEqual(['memory://full/photo-1.jpg', 'memory://full/photo-2.jpg']);
+  });
+
+  test('deleting the project removes both files', async () => {
+    const app = await launchInProject(photographed);
+    await tap('Delete', 'Delete');
+
+    expectText('Plan your first project');
+    expect(await app.photos.list()).toEqual([]);
+  });
+});
