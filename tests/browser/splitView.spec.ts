@@ -1,0 +1,80 @@
+import { expect, test } from './support/app';
+import type { App } from './support/app';
+import { figure, scrollTo, startInProject, startShopping } from './support/places';
+import { BOARD, SCREW, SHELF, shelfOfBolts } from './support/workshops';
+
+const WIDE = { width: 1024, height: 700 };
+const NARROW = { width: 700, height: 1024 };
+
+test.use({ device: { viewport: WIDE } });
+
+const turnTo = (app: App, size: typeof WIDE) => app.page.setViewportSize(size);
+
+async function editBoard(app: App) {
+  await app.seed(SHELF);
+  await app.card(BOARD).click();
+  await app.press('Edit');
+  await app.field('Notes').fill('Behind the door');
+}
+
+test('an unsaved form survives rotating both ways', async ({ app }) => {
+  await editBoard(app);
+  await turnTo(app, NARROW);
+  await expect(app.card(SCREW)).toBeHidden();
+  await expect(app.field('Notes')).toHaveValue('Behind the door');
+
+  await turnTo(app, WIDE);
+  await expect(app.card(SCREW)).toBeVisible();
+  await app.press('Save');
+  await expect(app.button('Adjust quantity')).toBeVisible();
+  await expect(app.text('Behind the door')).toBeVisible();
+});
+
+test('picking another row asks before it drops an unsaved form', async ({ app }) => {
+  await editBoard(app);
+  await app.card(SCREW).click();
+  await app.press('Cancel');
+  await expect(app.field('Notes')).toHaveValue('Behind the door');
+
+  await app.card(SCREW).click();
+  await app.press('Discard');
+  await expect(app.role('heading', 'Wood screw')).toBeVisible();
+});
+
+test('the chosen project and its segment survive rotating', async ({ app }) => {
+  await startInProject(app, SHELF, 'Steps');
+  await app.field('New step').fill('Measure');
+  await turnTo(app, NARROW);
+  await expect(app.card('Shelf')).toBeHidden();
+  await turnTo(app, WIDE);
+  await app.press('Add step');
+  await expect(app.card('Shelf, Active, steps: 0/1')).toBeVisible();
+});
+
+test('the viewer stands beside the list, and closes when its line is restocked', async ({ app }) => {
+  await startShopping(app, SHELF);
+  await app.press(`View photo of ${BOARD}`);
+  await expect(app.role('img', BOARD)).toBeVisible();
+  await app.press(`View photo of ${SCREW}`);
+  await expect(app.role('img', SCREW)).toBeInViewport();
+  await app.checkbox('Bought').click();
+  await expect(app.checkbox(`Bought ${SCREW}`)).toBeChecked();
+
+  await app.press('Add bought to inventory');
+  await expect(app.text('Choose a photo to see it here')).toBeVisible();
+  await expect(figure(app, 'Ticked')).toHaveText('0 of 2');
+});
+
+test('a list keeps its place across a rotation', async ({ app }) => {
+  await startShopping(app, shelfOfBolts(60));
+  const row = app.checkbox('Bought Bolt M30');
+  await scrollTo(row, app.role('checkbox'));
+  const invitation = app.text('Choose a photo to see it here');
+
+  await turnTo(app, NARROW);
+  await expect(invitation).toBeHidden();
+  await expect(row).toBeInViewport();
+  await turnTo(app, WIDE);
+  await expect(invitation).toBeVisible();
+  await expect(row).toBeInViewport();
+});
