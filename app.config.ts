@@ -55,6 +55,7 @@ const config: ExpoConfig = {
   orientation: 'default',
   userInterfaceStyle: 'automatic',
   icon: './assets/images/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APP_ID,
     supportsTablet: true,

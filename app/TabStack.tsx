@@ -26,6 +26,13 @@ import { whenInFront } from './whenInFront';
 
 const { Navigator, Screen } = createNativeStackNavigator<StackRoutes>();
 
+// From iOS 26 a swipe anywhere would go back, and here it pages.
+const VIEWER_OPTIONS = {
+  animation: 'fade',
+  animationDuration: 150,
+  fullScreenGestureEnabled: false,
+} as const;
+
 type Navigation = Pick<NavigationHelpers<ParamListBase>, 'dispatch'>;
 
 /** One tab: its list, and a stack of the screens that can be opened from there. */
@@ -57,11 +64,7 @@ export function TabStack({ route: { name: tab } }: BottomTabScreenProps<TabRoute
       <Screen name="ProjectEditor" getComponent={() => ProjectEditorScreen} />
       <Screen name="MaterialPicker" getComponent={() => MaterialPickerScreen} />
       <Screen name="Completion" getComponent={() => CompletionScreen} />
-      <Screen
-        name="StoreViewer"
-        getComponent={() => StoreViewerScreen}
-        options={{ animation: 'fade', animationDuration: 150 }}
-      />
+      <Screen name="StoreViewer" getComponent={() => StoreViewerScreen} options={VIEWER_OPTIONS} />
       <Screen name="Units" getComponent={() => UnitsScreen} />
     </Navigator>
   );

@@ -53,7 +53,7 @@ export function usePhotoIntake(onSaved: (path: PhotoPath) => unknown, trip?: Tri
     async choose() {
       await trip?.begin();
       const picked = await launchImageLibraryAsync({ mediaTypes: 'images' }).catch((error: unknown) =>
-        setTrouble(isDenial(error) ? 'library-denied' : 'unreadable'),
+        setTrouble(pickerTrouble(error)),
       );
       trip?.end();
       await store(picked?.assets?.[0]?.uri);
@@ -65,7 +65,8 @@ export function usePhotoIntake(onSaved: (path: PhotoPath) => unknown, trip?: Tri
   };
 }
 
-/** The system's picker needs no permission, so only its own error can tell of a denial. */
-function isDenial(error: unknown): boolean {
-  return error instanceof Error && /permission/i.test(error.message);
+/** Only the picker's message tells of a denial, or of no room for its copy of the picture. */
+function pickerTrouble(error: unknown): PhotoTrouble {
+  if (/permission/i.test(String(error))) return 'library-denied';
+  return /failed to (write|create the file)/i.test(String(error)) ? 'full' : 'unreadable';
 }

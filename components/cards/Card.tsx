@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
+import { PressSpring } from '../controls/PressSpring';
 import { Touchable } from '../controls/Touchable';
-import { usePressSpring } from '../controls/usePressSpring';
 
 const GROUNDS = { outlined: 'bg-page', filled: 'bg-panel', raised: 'bg-panel shadow-card' };
 
@@ -26,23 +26,24 @@ export function Card({
   after,
   children,
 }: Props): ReactNode {
-  const spring = usePressSpring(0.98);
   return (
-    <Animated.View style={spring.style}>
-      <View
-        className={`mb-2.5 flex-row rounded-card border ${GROUNDS[ground]} ${selected ? 'border-ink' : 'border-hairline'}`}
-      >
-        {before}
-        <Touchable
-          label={label}
-          onPress={onPress}
-          className={`flex-1 justify-center rounded-card py-3 ${before ? '' : 'pl-3'} ${after ? '' : 'pr-3'}`}
-          {...spring.handlers}
+    <PressSpring to={0.98}>
+      {(trigger) => (
+        <View
+          className={`mb-2.5 flex-row rounded-card border ${GROUNDS[ground]} ${selected ? 'border-ink' : 'border-hairline'}`}
         >
-          {children}
-        </Touchable>
-        {after}
-      </View>
-    </Animated.View>
+          {before}
+          <Touchable
+            label={label}
+            onPress={onPress}
+            className={`flex-1 justify-center rounded-card py-3 ${before ? '' : 'pl-3'} ${after ? '' : 'pr-3'}`}
+            {...trigger}
+          >
+            {children}
+          </Touchable>
+          {after}
+        </View>
+      )}
+    </PressSpring>
   );
 }

@@ -3,14 +3,20 @@ import type { Total } from '@/domain/costs';
 import { useNumberText } from '../feedback/numberText';
 import { Figure } from './Figure';
 
+interface Props {
+  label: string;
+  total: Total;
+  align?: 'right';
+}
+
 /** A total that leaves out unpriced lines says how many. */
-export function TotalFigure({ label, total }: { label: string; total: Total }): ReactNode {
+export function TotalFigure({ label, total, align }: Props): ReactNode {
   const cost = useNumberText().money(total.cost);
   return (
     <Figure
       label={total.unpriced > 0 ? `${label} · ${total.unpriced} without price` : label}
       value={cost}
-      align="right"
+      align={align}
     />
   );
 }

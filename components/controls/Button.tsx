@@ -28,7 +28,7 @@ export function Button({ label, text = label, onPress, kind = 'soft', icon, disa
       label={label}
       onPress={useOneAtATime(onPress)}
       disabled={disabled}
-      className={`max-w-full grow flex-row items-center justify-center gap-2 rounded-field px-3 py-2 ${ground}`}
+      className={`max-w-full grow flex-row items-center justify-center gap-1.5 rounded-field px-3 py-2 ${ground}`}
     >
       {icon && <Icon name={icon} size={18} tone={tone} />}
       <Txt look="strong" tone={tone} className="shrink text-center">

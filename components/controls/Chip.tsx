@@ -8,15 +8,16 @@ interface Props extends Omit<TouchableProps, 'children'> {
   /** What is shown, where that is not the label. */
   text?: string;
   filled?: boolean;
+  look?: 'chip' | 'title';
 }
 
-export function Chip({ text, filled = false, className = '', ...touchable }: Props): ReactNode {
+export function Chip({ text, filled = false, look = 'chip', ...touchable }: Props): ReactNode {
   return (
-    <Touchable className={`justify-center rounded-full ${className}`} {...touchable}>
+    <Touchable className="justify-center rounded-full" {...touchable}>
       <View
         className={`min-h-9 items-center justify-center rounded-full px-2.5 ${filled ? 'bg-action' : 'bg-panel'}`}
       >
-        <Txt look="chip" tone={filled ? 'on-action' : 'ink'}>
+        <Txt look={look} tone={filled ? 'on-action' : 'ink'}>
           {text ?? touchable.label}
         </Txt>
       </View>

@@ -7,7 +7,7 @@ export function ChipStrip(group: ViewProps): ReactNode {
   return (
     <View className="-mx-gutter">
       <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="always">
-        <View className="flex-row gap-1.5 px-gutter" {...group} />
+        <View className="flex-row gap-1 px-gutter" {...group} />
       </ScrollView>
     </View>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+
 import { Chip } from './Chip';
 import { ChipStrip } from './ChipStrip';
 
@@ -21,7 +21,7 @@ interface Props<Option extends string> {
   onChange: (value: Option) => unknown;
 }
 
-/** One of a few options. A form's options wrap, so that none is out of sight. */
+/** One of a few options, as a line of chips. */
 export function Choice<Option extends string>({
   kind,
   label,
@@ -35,16 +35,12 @@ export function Choice<Option extends string>({
       key={option}
       label={options[option]}
       filled={option === value}
-      className={kind === 'radio' ? 'grow' : ''}
+
       onPress={() => onChange(option)}
       {...chip(option === value)}
     />
   ));
-  return kind === 'radio' ? (
-    <View role={group} aria-label={label} className="flex-row flex-wrap gap-x-1">
-      {chips}
-    </View>
-  ) : (
+  return (
     <ChipStrip role={group} aria-label={label}>
       {chips}
     </ChipStrip>

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
+import { PressSpring } from './PressSpring';
 import { Touchable } from './Touchable';
 import { Txt } from './Txt';
 import { useOneAtATime } from './useOneAtATime';
-import { usePressSpring } from './usePressSpring';
 
 interface Props {
   label: string;
@@ -16,23 +16,25 @@ interface Props {
 
 /** The one black capsule that floats over the foot of a list. */
 export function MainAction({ label, icon, onPress, disabled }: Props): ReactNode {
-  const spring = usePressSpring(0.95);
+  const press = useOneAtATime(onPress);
   return (
     <View className="absolute inset-x-gutter bottom-3 rounded-full bg-page">
-      <Animated.View style={spring.style}>
-        <Touchable
-          label={label}
-          disabled={disabled}
-          onPress={useOneAtATime(onPress)}
-          className="flex-row items-center justify-center gap-2 rounded-full bg-action px-4 py-4 shadow-floating"
-          {...spring.handlers}
-        >
-          <Icon name={icon} tone="on-action" />
-          <Txt look="name" tone="on-action" className="shrink text-center" maxFontSizeMultiplier={1.5}>
-            {label}
-          </Txt>
-        </Touchable>
-      </Animated.View>
+      <PressSpring to={0.95}>
+        {(trigger) => (
+          <Touchable
+            label={label}
+            disabled={disabled}
+            onPress={press}
+            className="flex-row items-center justify-center gap-2 rounded-full bg-action px-4 py-4 shadow-floating"
+            {...trigger}
+          >
+            <Icon name={icon} tone="on-action" />
+            <Txt look="name" tone="on-action" className="shrink text-center" maxFontSizeMultiplier={1.5}>
+              {label}
+            </Txt>
+          </Touchable>
+        )}
+      </PressSpring>
     </View>
   );
 }

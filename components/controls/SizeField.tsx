@@ -56,7 +56,13 @@ export function SizeField({ ref, value, onChangeText, ...field }: Props): ReactN
       />
       <ChipStrip role="group" aria-label="Keys for sizes">
         {KEYS.map((key) => (
-          <Chip key={key} label={`Insert ${key}`} text={key} onPress={() => insert(key)} />
+          <Chip
+            key={key}
+            label={`Insert ${key}`}
+            text={key}
+            look={key.length === 1 ? 'title' : 'chip'}
+            onPress={() => insert(key)}
+          />
         ))}
       </ChipStrip>
     </View>

@@ -2,6 +2,7 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { usePalette } from '../layout/palette';
+import { platformInput } from './platformInput';
 
 export type TextBoxHandle = ComponentRef<typeof TextInput>;
 
@@ -16,18 +17,19 @@ export const VERBATIM = { autoCorrect: false, spellCheck: false, autoCapitalize:
 
 export const NUMERIC = { ...VERBATIM, inputMode: 'decimal', selectTextOnFocus: true } as const;
 
-export function TextBox({ label, className = '', ...input }: TextBoxProps): ReactNode {
+/** Its text has no line height, with which iOS would set it low in the box. */
+export function TextBox({ label, className = '', ref, ...input }: TextBoxProps): ReactNode {
   return (
     <TextInput
+      ref={ref}
       aria-label={label}
       autoComplete="off"
       // Without it, the iPhone's number pad has no key that closes it.
       enterKeyHint={input.multiline ? undefined : 'done'}
-      // react-native-web knows `submitBehavior` by its older name only.
-      blurOnSubmit={input.submitBehavior === 'submit' ? false : undefined}
+
       placeholderTextColor={usePalette().muted}
-      className={`min-h-touch min-w-touch rounded-field web:scroll-mb-20 font-medium text-16 text-ink ${className}`}
-      {...input}
+      className={`min-h-touch min-w-touch rounded-field web:scroll-mb-20 font-medium text-[16px] text-ink ${className}`}
+      {...platformInput(input)}
     />
   );
 }

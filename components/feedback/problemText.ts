@@ -4,7 +4,7 @@ import type { NumberText } from './numberText';
 export function problemText(problem: Problem, numbers: NumberText): string {
   switch (problem.kind) {
     case 'empty':
-      return 'This is required and cannot be empty';
+      return 'Required: it cannot be empty';
     case 'negative':
       return 'This cannot be negative';
     case 'zero':

@@ -2,6 +2,9 @@ import { useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { CoveredProps } from './Covered';
 
+let focusedLastAnywhere: Element | null = null;
+document.addEventListener('focusin', () => (focusedLastAnywhere = document.activeElement));
+
 function canHoldFocus(element: Element | null): element is HTMLElement {
   return (
     element !== null &&
@@ -14,21 +17,21 @@ function canHoldFocus(element: Element | null): element is HTMLElement {
 /** In a browser it is kept from the keyboard too, and whatever is in front holds on to the focus. */
 export function Covered({ covered, showsThrough, children }: CoveredProps): ReactNode {
   const frame = useRef<HTMLDivElement>(null);
-  const lastFocused = useRef<HTMLElement>(null);
+  const focusedLastHere = useRef<HTMLElement>(null);
 
   useEffect(() => {
-    if (covered || !frame.current) return;
+    if (covered) return;
     const reclaim = (): void => {
       if (canHoldFocus(document.activeElement)) return;
-      [lastFocused.current, frame.current].find(canHoldFocus)?.focus({ preventScroll: true });
+      [focusedLastHere.current, frame.current].find(canHoldFocus)?.focus({ preventScroll: true });
     };
     reclaim();
 
     // The focused control may go, or be disabled, by its own action.
     const observer = new MutationObserver(() => {
-      if (lastFocused.current && !canHoldFocus(lastFocused.current)) reclaim();
+      if (!canHoldFocus(focusedLastAnywhere)) reclaim();
     });
-    observer.observe(frame.current, { subtree: true, childList: true, attributeFilter: ['disabled'] });
+    observer.observe(document.body, { subtree: true, childList: true, attributeFilter: ['disabled'] });
     return () => observer.disconnect();
   }, [covered]);
 
@@ -38,7 +41,7 @@ export function Covered({ covered, showsThrough, children }: CoveredProps): Reac
       tabIndex={-1}
       inert={covered}
       aria-hidden={covered}
-      onFocus={(event) => (lastFocused.current = event.target)}
+      onFocus={(event) => (focusedLastHere.current = event.target)}
       className={`absolute inset-0 flex flex-col outline-none ${covered && !showsThrough ? 'invisible' : ''}`}
     >
       {children}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../controls/IconButton';
-import { Txt } from '../controls/Txt';
+import { LiveText } from '../feedback/LiveText';
 import { Darkroom } from '../layout/palette';
 
 interface Props {
@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** The frame of the camera and the photo viewers. */
-export function DarkPage({ title, onClose, action, ownsStatusBar = true, children }: Props): ReactNode {
+export function DarkPage({ title = '', onClose, action, ownsStatusBar = true, children }: Props): ReactNode {
   const { top, right, bottom, left } = useSafeAreaInsets();
   return (
     <Darkroom>
@@ -27,9 +27,9 @@ export function DarkPage({ title, onClose, action, ownsStatusBar = true, childre
       >
         <View className="min-h-14 flex-row items-center px-1">
           <IconButton label="Close" icon="x" onPress={onClose} />
-          <Txt look="strong" aria-live="polite" className="flex-1 text-center" numberOfLines={1}>
+          <LiveText look="strong" className="flex-1 text-center" numberOfLines={1}>
             {title}
-          </Txt>
+          </LiveText>
           <View className="min-w-touch">{action}</View>
         </View>
         {children}

@@ -20,7 +20,7 @@ export interface PhotoIntake {
 }
 
 export function PhotoProgress(): ReactNode {
-  return <ActivityIndicator aria-label="Preparing the photo" color={usePalette().ink} />;
+  return <ActivityIndicator accessible accessibilityLabel="Preparing the photo" color={usePalette().ink} />;
 }
 
 interface Props {
@@ -44,7 +44,7 @@ export function PhotoField({ path, intake, onRemove }: Props): ReactNode {
           <ButtonRow>
             <Button
               label="Take photo"
-              text="Take"
+              text={path === null ? undefined : 'Take'}
               icon="camera"
               disabled={intake.isBusy}
               onPress={intake.take}

@@ -12,6 +12,7 @@ export function Picture({ uri, ...image }: ImageProps & { uri: string }): ReactN
       cachePolicy="memory"
       loading="eager"
       draggable={false}
+      accessible={Boolean(image.accessibilityLabel)}
       accessibilityLabel=""
       style={StyleSheet.absoluteFill}
       {...image}

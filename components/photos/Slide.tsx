@@ -15,6 +15,11 @@ export interface SlideContent {
   standIn: string;
 }
 
+export function Preview({ path }: { path: PhotoPath | null }): ReactNode {
+  const thumbnail = usePhotoUri(path, 'thumbnail');
+  return thumbnail ? <Picture uri={thumbnail} contentFit="contain" /> : null;
+}
+
 interface Props {
   slide: SlideContent;
   onProportions: (key: string, widthPerHeight: number) => void;
@@ -22,7 +27,6 @@ interface Props {
 
 /** The thumbnail shows at once, and the full photo covers it when it is ready. */
 export function Slide({ slide, onProportions }: Props): ReactNode {
-  const thumbnail = usePhotoUri(slide.path, 'thumbnail');
   const full = usePhotoUri(slide.path, 'full');
 
   if (full === null) {
@@ -37,7 +41,7 @@ export function Slide({ slide, onProportions }: Props): ReactNode {
   }
   return (
     <>
-      {thumbnail ? <Picture uri={thumbnail} contentFit="contain" /> : null}
+      <Preview path={slide.path} />
       {full ? (
         <Picture
           uri={full}

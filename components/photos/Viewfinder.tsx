@@ -45,6 +45,7 @@ export function Viewfinder({ close }: { close: Close<string> }): ReactNode {
         <CameraView
           ref={camera}
           style={StyleSheet.absoluteFill}
+          responsiveOrientationWhenOrientationLocked
           enableTorch={hasTorch && !shot}
           onCameraReady={() => setIsReady(true)}
           onMountError={() => setError('The camera did not start. Another app may be using it.')}

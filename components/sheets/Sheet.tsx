@@ -4,7 +4,7 @@ import { useCallback, useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../controls/Txt';
 import { usePalette } from '../layout/palette';
 import { SLIDE_MS } from './layers';
@@ -34,6 +34,7 @@ function Grip(): ReactNode {
 
 export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: Layer }): ReactNode {
   const sheet = useRef<BottomSheet>(null);
+  const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const { scrim } = usePalette();
@@ -67,7 +68,9 @@ export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: 
         enablePanDownToClose
         enableContentPanningGesture={false}
         onClose={close}
-        topInset={insets.top + 12}
+        topInset={insets.top}
+        // Never quite all the room: the library does not move a sheet to position 0.
+        maxDynamicContentSize={height - keyboardHeight - insets.top - 12}
         animationConfigs={SLIDE}
         backdropComponent={backdrop}
         backgroundComponent={Ground}

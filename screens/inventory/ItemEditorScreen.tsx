@@ -42,7 +42,8 @@ export function ItemEditorScreen({ navigation, route: { params } }: ScreenProps<
   const saveAndLeave = useOneAtATime(async () => {
     const item = await save();
     if (!item) return;
-    editor.tellSaved();
+    // A new item may be out of sight, behind a filter or far down the list.
+    editor.tellSaved(itemId || forProjectId ? undefined : 'Item added');
     editor.leave();
     if (forProjectId) await askRequired(forProjectId, item);
   });

@@ -35,9 +35,7 @@ export function NothingFound({ query, category, hidden, isBrief, onAdd }: Props)
   if (isBrief) {
     return (
       <View className="gap-2 pb-2">
-        <Txt look="note" tone="muted">{`${title}. ${hiding ?? ''}`}</Txt>
-        {showAll}
-        {add}
+        <Txt look="note" tone="muted">{`No exact match${where}. ${hiding ?? ''}`}</Txt> {showAll}
       </View>
     );
   }

@@ -4,6 +4,7 @@ import { Figure } from '@/components/cards/Figure';
 import { Stepper } from '@/components/controls/Stepper';
 import { Touchable } from '@/components/controls/Touchable';
 import { Txt } from '@/components/controls/Txt';
+import { LiveText } from '@/components/feedback/LiveText';
 import { nameAndSize } from '@/components/feedback/names';
 import { useNumberText } from '@/components/feedback/numberText';
 import { showSheet } from '@/components/sheets/layers';
@@ -36,9 +37,9 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
         subject="quantity"
         onStep={(how) => write('change the quantity', adjustStock(item.id, how, ONE))}
       >
-        <Txt look="figure" aria-live="polite" className="py-2.5 text-center">
+        <LiveText look="figure" className="py-2.5 text-center">
           {inStock}
-        </Txt>
+        </LiveText>
         <Touchable
           label="Adjust quantity"
           onPress={adjust}

@@ -30,7 +30,8 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
     intentFor: (bought) => adjustBought(itemId, 'set', bought),
   });
 
-  // Pressing blurs a typed quantity, which ticks the line before the finger lifts. That must not turn into an untick.
+  // In a browser, pressing blurs a typed quantity, which ticks the line before the finger lifts.
+  // That press must not turn into an untick.
   const wasTicked = useRef<boolean>(undefined);
   const toggle = (): void => {
     const wanted = !(wasTicked.current ?? ticked);
@@ -48,7 +49,12 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
             subject="bought quantity"
             onStep={(how) => quantity.settle() && write(AIM, adjustBought(itemId, how, ONE))}
           >
-            <TextBox label="Bought quantity" className="w-full text-center" {...NUMERIC} {...quantity.box} />
+            <TextBox
+              label="Bought quantity"
+              className="w-full bg-raised text-center"
+              {...NUMERIC}
+              {...quantity.box}
+            />
           </Stepper>
         </View>
         <Touchable

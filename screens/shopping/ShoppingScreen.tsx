@@ -51,7 +51,7 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
         <View className="flex-row justify-between gap-3 px-gutter pb-1 pt-3">
           <KeepAwake />
           <Figure label="Ticked" value={`${ticked} of ${lines.length}`} />
-          <TotalFigure label="Estimated" total={estimate} />
+          <TotalFigure label="Estimated" total={estimate} align="right" />
         </View>
       )}
       <RowList

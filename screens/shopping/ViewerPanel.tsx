@@ -46,13 +46,15 @@ export function ViewerPanel({ line, isAtSide }: { line: ShoppingLine; isAtSide: 
         <Txt look="label" tone="muted" aria-hidden>
           Unit price
         </Txt>
-        <TextBox
-          label="Unit price"
-          placeholder="—"
-          className="min-w-28 flex-1 bg-raised px-3"
-          {...NUMERIC}
-          {...price.box}
-        />
+        <View className="min-w-28 flex-1">
+          <TextBox
+            label="Unit price"
+            placeholder="—"
+            className="bg-raised px-3"
+            {...NUMERIC}
+            {...price.box}
+          />
+        </View>
         <Figure label="Cost" value={numbers.money(line.cost)} align="right" />
       </View>
       <FieldNote error={price.error} hint={price.hint} />

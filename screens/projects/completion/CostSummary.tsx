@@ -19,12 +19,11 @@ export function CostSummary({ projectId }: { projectId: Id }): ReactNode {
   const lines = useAppSelector((state) => selectSummary(state, projectId));
 
   const header = (
-    <View {...KEYBOARD_SCROLLS} className="rounded-card bg-panel p-4">
-      <Beside figure={<TotalFigure label="Total cost" total={totalOf(lines)} />}>
-        <Txt look="note" tone="muted">
-          Read-only until it is reopened
-        </Txt>
-      </Beside>
+    <View {...KEYBOARD_SCROLLS} className="gap-1 rounded-card bg-panel p-4">
+      <TotalFigure label="Total cost" total={totalOf(lines)} />
+      <Txt look="note" tone="muted">
+        Read-only until it is reopened
+      </Txt>
     </View>
   );
   const renderRow = (line: SummaryLine): ReactElement => (

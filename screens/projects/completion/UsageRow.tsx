@@ -56,7 +56,7 @@ function StockLeft({ usage }: { usage: Usage }): ReactNode {
       ? ''
       : `The ${amount(usage.bought, unit)} that you ticked as bought go into stock first. `;
   const left = isClamped(usage)
-    ? `Only ${amount(usage.available, unit)} in stock, so 0 will be left.`
+    ? `That is more than the ${amount(usage.available, unit)} in stock. Stock stops at 0.`
     : `${amount(usage.left, unit)} will be left.`;
   return (
     <Txt look="note" tone={isClamped(usage) ? 'amber' : 'muted'}>

@@ -8,6 +8,7 @@ import { StepProgress } from '@/components/cards/StepBar';
 import { AddBox } from '@/components/controls/AddBox';
 import { KEYBOARD_HABITS, KEYBOARD_SCROLLS } from '@/components/layout/keyboardHabits';
 import { LIST_PADDING } from '@/components/layout/RowList';
+import { useIsShort } from '@/components/layout/SplitView';
 import { addStep, moveStep, progressOf } from '@/domain/projects/steps';
 import type { Id, Step } from '@/domain/records';
 import { readStep } from '@/domain/text';
@@ -34,6 +35,10 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
     setDropped(undefined);
   };
 
+  // A phone on its side has no room for it above the list, so there it scrolls away.
+  const isShort = useIsShort();
+  const progress = <StepProgress progress={progressOf(steps)} />;
+
   const renderItem = useCallback(
     ({ item, drag, isActive }: RenderItemParams<Step>) => (
       <StepRow step={item} isOpen={isOpen} isLifted={isActive} onDrag={drag} />
@@ -43,7 +48,7 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
   return (
     <>
       <View className="gap-3 px-gutter py-2">
-        <StepProgress progress={progressOf(steps)} />
+        {!isShort && progress}
         {isOpen && (
           <AddBox
             noun="step"
@@ -58,6 +63,7 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
         renderItem={renderItem}
         onDragEnd={drop}
         dragHitSlop={HANDLE_COLUMN}
+        ListHeaderComponent={isShort ? progress : null}
         windowSize={3}
         containerStyle={FILL}
         contentContainerStyle={LIST_PADDING}
