@@ -13,12 +13,16 @@ const UNCOMPILED =
 /** The screens on one kind of phone. A test named `.android.test.ts` runs on that kind only. */
 function phone(platform) {
   const other = platform === 'ios' ? 'android' : 'ios';
+  const [babelJest, babel] = require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'];
+  const withReactCompiler = { ...babel, caller: { ...babel.caller, supportsReactCompiler: true } };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/tests/screens/*.test.ts'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.ts$`],
     resolver: 'react-native-reanimated/jest/resolver',
+    // As in Metro, React Compiler gets the app's own code only.
+    transform: { '^(?!.*node_modules).+\\.tsx?$': [babelJest, withReactCompiler] },
     transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED})`, '/reanimated/plugin/', '/babel-preset/'],
     moduleNameMapper: {
       '^(@gorhom/bottom-sheet|react-native-draggable-flatlist)$': '<rootDir>/node_modules/$1/src',

@@ -105,7 +105,7 @@ describe('completion', () => {
   test('warns before stock is clamped, and Reopen gives back only what was there', async () => {
     const app = await launchInProject(shortOfBoards);
     await tap('Complete');
-    expectText('Only 2 pcs in stock, so 0 will be left.');
+    expectText('That is more than the 2 pcs in stock. Stock stops at 0.');
     await tap('Confirm');
     expect(await app.stock()).toEqual(['0']);
 
