@@ -60,7 +60,7 @@ test('the total follows the used quantities, flags a missing price and refuses b
 
 test('using more than the stock warns first, and Reopen gives back only what was there', async ({ app }) => {
   await startCompleting(app, { ...SHELF, requirements: [needing('board', '5')] });
-  await expect(app.text('Only 2 pcs in stock, so 0 will be left.')).toBeVisible();
+  await expect(app.text('That is more than the 2 pcs in stock. Stock stops at 0.')).toBeVisible();
   await confirm(app);
   await expect(figure(app, 'Total cost')).toHaveText('2,400');
   await expectStock(app, BOARD, '0 pcs');
