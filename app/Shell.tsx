@@ -71,7 +71,7 @@ function Session({ marks, onShown }: Pick<Props, 'marks' | 'onShown'>): ReactNod
         {session.phase === 'ready' && (
           <NumberTextProvider marks={marks} currencySymbol={currencySymbol}>
             <LayerHost>
-              <Tabs draft={session.draft} />
+              <Tabs />
             </LayerHost>
           </NumberTextProvider>
         )}

@@ -1,10 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { InitialState } from '@react-navigation/native';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { usePalette } from '@/components/layout/palette';
 import type { Draft } from '@/domain/draft';
+import { useAppStore } from '@/hooks/store';
+import { draftTaken } from '@/redux/slices/session';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import { TABS } from './tabTable';
@@ -13,18 +15,22 @@ import { whenInFront } from './whenInFront';
 
 const { Navigator, Screen } = createBottomTabNavigator<TabRoutes>();
 
-export function Tabs({ draft }: { draft: Draft | null }): ReactNode {
+export function Tabs(): ReactNode {
+  const store = useAppStore();
+  const [initialState] = useState(() => {
+    const { session } = store.getState();
+    return session.phase === 'ready' && session.draft ? backInEditor(session.draft) : undefined;
+  });
+  // The store outlives the screens, for instance when Android changes the text size.
+  useEffect(() => void store.dispatch(draftTaken()), [store]);
+
   const { page } = usePalette();
   const theme = useMemo(
     () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background: page } }),
     [page],
   );
   return (
-    <NavigationContainer
-      theme={theme}
-      initialState={draft ? backInEditor(draft) : undefined}
-      documentTitle={{ enabled: false }}
-    >
+    <NavigationContainer theme={theme} initialState={initialState} documentTitle={{ enabled: false }}>
       <Navigator
         tabBar={(bar) => <TabBar {...bar} />}
         screenLayout={whenInFront}

@@ -3,7 +3,7 @@ import type { PhotoPath } from '@/domain/records';
 import { PhotoError } from '@/lib/ports';
 import type { PhotoFault } from '@/lib/ports';
 import { isMirroring } from './slices/session';
-import type { Job } from './store';
+import type { Job, Thunk } from './store';
 
 export type SavedPhoto =
   { readonly ok: true; readonly path: PhotoPath } | { readonly ok: false; readonly fault: PhotoFault };
@@ -21,6 +21,17 @@ export function savePhoto(sourceUri: string): Job<SavedPhoto> {
   };
 }
 
+/** Keeps a photo's file for a form, even if the record that it came from goes. Its value lets go again. */
+export function holdPhoto(path: PhotoPath): Thunk<() => Promise<void>> {
+  return (dispatch, _getState, { heldPhotos }) => {
+    heldPhotos.push(path);
+    return () => {
+      heldPhotos.splice(heldPhotos.indexOf(path), 1);
+      return dispatch(releasePhotos([path]));
+    };
+  };
+}
+
 /** Removes those of the files that no record names once all earlier writes are done. */
 export function releasePhotos(paths: readonly PhotoPath[]): Job {
   return (dispatch, _getState, { enqueue }) => enqueue(() => dispatch(removeUnnamed(paths)));
@@ -28,9 +39,10 @@ export function releasePhotos(paths: readonly PhotoPath[]): Job {
 
 /** For jobs that hold the queue. A file that will not go is left to the sweep at the next start. */
 export function removeUnnamed(paths: readonly PhotoPath[]): Job {
-  return async (_dispatch, getState, { photos }) => {
+  return async (_dispatch, getState, { photos, heldPhotos }) => {
     const { session, records } = getState();
     if (!isMirroring(session)) return;
-    await Promise.allSettled(unnamedPhotos(paths, records).map((path) => photos.remove(path)));
+    const unwanted = unnamedPhotos(paths, records).filter((path) => !heldPhotos.includes(path));
+    await Promise.allSettled(unwanted.map((path) => photos.remove(path)));
   };
 }

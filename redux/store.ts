@@ -1,6 +1,6 @@
 import { combineReducers, configureStore } from '@reduxjs/toolkit';
 import type { Store, ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit';
-import type { Id, Instant, Records } from '@/domain/records';
+import type { Id, Instant, PhotoPath, Records } from '@/domain/records';
 import type { Settings } from '@/domain/settings';
 import type { PhotoStore, Repository } from '@/lib/ports';
 import { createQueue } from './queue';
@@ -29,10 +29,16 @@ export interface AppState {
   readonly languageTag: string;
 }
 
-type ThunkServices = Services & { readonly enqueue: Enqueue };
+interface ThunkServices extends Services {
+  readonly enqueue: Enqueue;
+  /** The photos that open forms show, once for each form. */
+  readonly heldPhotos: PhotoPath[];
+}
+
 export type AppDispatch = ThunkDispatch<AppState, ThunkServices, UnknownAction>;
 export type AppStore = Store<AppState> & { readonly dispatch: AppDispatch };
-export type Job<T = void> = ThunkAction<Promise<T>, AppState, ThunkServices, UnknownAction>;
+export type Thunk<T> = ThunkAction<T, AppState, ThunkServices, UnknownAction>;
+export type Job<T = void> = Thunk<Promise<T>>;
 
 export function createAppStore(services: Services): AppStore {
   return configureStore({
@@ -45,7 +51,7 @@ export function createAppStore(services: Services): AppStore {
     }),
     middleware: (defaults) =>
       defaults({
-        thunk: { extraArgument: { ...services, enqueue: createQueue() } },
+        thunk: { extraArgument: { ...services, enqueue: createQueue(), heldPhotos: [] } },
         // The tables are maps, and too large to be checked on every action.
         serializableCheck: false,
         immutableCheck: false,

@@ -9,5 +9,5 @@ const SHRUNK = {
 
 /** In a browser `Animated` renders again on every frame, so the style sheet does it. */
 export function PressSpring({ to, children }: PressSpringProps): ReactNode {
-  return <div className={`web:transition-transform ${SHRUNK[to]}`}>{children(TRIGGER)}</div>;
+  return <div className={`flex flex-col web:transition-transform ${SHRUNK[to]}`}>{children(TRIGGER)}</div>;
 }

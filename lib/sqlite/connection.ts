@@ -6,6 +6,8 @@ export interface Connection {
   /** Runs one statement with bound values, and gives its rows. */
   query<Result>(sql: string, ...params: string[]): Promise<Result[]>;
   transaction(work: () => Promise<void>): Promise<void>;
+  /** Ends a transaction that is still open, if there is one. */
+  rollBack(): Promise<void>;
 }
 
 /**
@@ -15,7 +17,11 @@ export interface Connection {
 export function createConnection(driver: SqlDriver): Connection {
   const prepared = new Map<string, SqlStatement>();
 
+  // A full database has already rolled back, and its complaint about that would hide the cause.
+  const rollBack = (): Promise<void> => driver.execAsync('ROLLBACK').catch(() => {});
+
   return {
+    rollBack,
     exec: (sql) => driver.execAsync(sql),
 
     async query<Result>(sql: string, ...params: string[]) {
@@ -38,8 +44,7 @@ export function createConnection(driver: SqlDriver): Connection {
         await work();
         await driver.execAsync('COMMIT');
       } catch (error) {
-        // A full database has already rolled back, and its complaint about that would hide the cause.
-        await driver.execAsync('ROLLBACK').catch(() => {});
+        await rollBack();
         throw error;
       }
     },

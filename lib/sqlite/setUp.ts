@@ -4,6 +4,9 @@ import { MIGRATIONS } from './schema';
 
 /** Brings the database to this release's version. Nothing is written until it has proved whole and ours. */
 export async function setUp(db: Connection): Promise<void> {
+  // An earlier failure may have taken its own rollback with it.
+  await db.rollBack();
+
   const version = await pragma<number>(db, 'user_version');
   if (version > MIGRATIONS.length) throw new StorageError('newer-release');
 

@@ -21,6 +21,7 @@ export const sessionSlice = createSlice({
   reducers: {
     loading: (): Session => ({ phase: 'loading' }),
     loaded: (_, action: PayloadAction<Stored>): Session => ({ phase: 'ready', draft: action.payload.draft }),
+    draftTaken: (session): Session => (session.phase === 'ready' ? { phase: 'ready', draft: null } : session),
     blocked: (_, action: PayloadAction<Obstacle>): Session => ({
       phase: 'blocked',
       obstacle: action.payload,
@@ -28,4 +29,4 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { loading, loaded, blocked } = sessionSlice.actions;
+export const { loading, loaded, draftTaken, blocked } = sessionSlice.actions;

@@ -35,7 +35,8 @@ export function NothingFound({ query, category, hidden, isBrief, onAdd }: Props)
   if (isBrief) {
     return (
       <View className="gap-2 pb-2">
-        <Txt look="note" tone="muted">{`No exact match${where}. ${hiding ?? ''}`}</Txt> {showAll}
+        <Txt look="note" tone="muted">{`No exact match${where}. ${hiding ?? ''}`}</Txt>
+        {showAll}
       </View>
     );
   }

@@ -44,7 +44,7 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-40 flex-1">
+        <View className="min-w-40 flex-[20]">
           <Stepper
             subject="bought quantity"
             onStep={(how) => quantity.settle() && write(AIM, adjustBought(itemId, how, ONE))}
@@ -63,7 +63,7 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
           aria-checked={ticked}
           onPointerDown={() => (wasTicked.current = ticked)}
           onPress={toggle}
-          className={`grow flex-row items-center justify-center gap-1.5 rounded-full border-2 border-action px-3 ${ticked ? 'bg-action' : 'bg-transparent'}`}
+          className={`grow flex-row items-center justify-center gap-1.5 rounded-full border-2 border-action px-4 ${ticked ? 'bg-action' : 'bg-transparent'}`}
         >
           <Icon name={ticked ? 'check' : 'circle'} size={18} tone={ticked ? 'on-action' : 'ink'} />
           <Txt look="strong" tone={ticked ? 'on-action' : 'ink'}>

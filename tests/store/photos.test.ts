@@ -4,7 +4,7 @@ import { addProgressPhoto } from '@/domain/projects/timeline';
 import { createMemoryPhotoStore } from '@/lib/memory/memoryPhotoStore';
 import type { MemoryPhotoStore } from '@/lib/memory/memoryPhotoStore';
 import { start } from '@/redux/lifecycle';
-import { releasePhotos, savePhoto } from '@/redux/photos';
+import { holdPhoto, releasePhotos, savePhoto } from '@/redux/photos';
 import { selectTimeline } from '@/redux/selectors/projects';
 import { keepDraft } from '@/redux/writes';
 import { anItem, aProject } from '../support/rows';
@@ -53,6 +53,15 @@ describe('no file outlives its record', () => {
     expect(await photos.list()).toEqual([itemPhoto]);
 
     await app.do(deleteItem(duplicate.id));
+    expect(await photos.list()).toEqual([]);
+  });
+
+  it('when a form that shared it with a deleted item lets go, and not before', async () => {
+    const letGo = app.dispatch(holdPhoto(itemPhoto));
+    await app.do(deleteItem('item'));
+    expect(await photos.list()).toEqual([itemPhoto]);
+
+    await letGo();
     expect(await photos.list()).toEqual([]);
   });
 

@@ -63,7 +63,7 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
         renderItem={renderItem}
         onDragEnd={drop}
         dragHitSlop={HANDLE_COLUMN}
-        ListHeaderComponent={isShort ? progress : null}
+        ListHeaderComponent={isShort ? progress : undefined}
         windowSize={3}
         containerStyle={FILL}
         contentContainerStyle={LIST_PADDING}

@@ -45,14 +45,9 @@ export function faulty(sound: Device) {
     const result = await work();
     const struck = untilFault <= 0;
     untilFault = Infinity;
-    if (how === 'for good') await dropOpenTransaction(sound);
+
     return { result, struck };
   }
 
   return { device, failing };
-}
-
-/** As SQLite does when a process dies. It complains if there is none. */
-async function dropOpenTransaction({ openDatabase }: Device) {
-  await (await openDatabase()).execAsync('ROLLBACK').catch(() => {});
 }
