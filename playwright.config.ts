@@ -1,16 +1,25 @@
+import { join } from 'node:path';
 import { defineConfig } from '@playwright/test';
+import type { PlaywrightTestConfig } from '@playwright/test';
 import { SITE_FOLDER, SITE_PORT, SITE_URL } from './tests/browser/support/site';
 
-export default defineConfig({
-  testDir: 'tests/browser',
-  testMatch: '*.spec.ts',
-  fullyParallel: true,
-  forbidOnly: true,
-  reporter: 'list',
-  timeout: 120_000,
-  expect: { timeout: 10_000 },
-  webServer: {
-    command: `npx sirv "${SITE_FOLDER}" --host 127.0.0.1 --port ${SITE_PORT} --quiet`,
-    url: SITE_URL,
-  },
-});
+/** Runs a folder's specs against the built web app, on a plain static server. */
+export function inFolder(testDir: string): PlaywrightTestConfig {
+  return {
+    testDir,
+    testMatch: '*.spec.ts',
+    outputDir: join(__dirname, 'test-results'),
+    fullyParallel: true,
+    forbidOnly: true,
+    reporter: 'list',
+    timeout: 120_000,
+    expect: { timeout: 10_000 },
+    webServer: {
+      command: `npx sirv "${SITE_FOLDER}" --host 127.0.0.1 --port ${SITE_PORT} --quiet`,
+      cwd: __dirname,
+      url: SITE_URL,
+    },
+  };
+}
+
+export default defineConfig(inFolder('tests/browser'));
