@@ -1,11 +1,12 @@
 import { anItem } from '../support/rows';
-import { addProject, openList, save, startItem, takePhoto } from './support/actions';
+import { addProject, fillItem, openList, save, startItem, takePhoto } from './support/actions';
 import { expect, test } from './support/app';
 import type { App } from './support/app';
 import { thumbnailIn } from './support/pictures';
+import { stockShown } from './support/shelf';
 import { SITE_URL } from './support/site';
 import { databaseOf, leaveApp, putDatabase, putPhotos } from './support/storage';
-import { everythingStored } from './support/stored';
+import { everythingStored, leaveRoomFor } from './support/stored';
 
 const SHELF = { items: [anItem({ name: 'Hinge', quantity: '0', photoPath: 'hinge.jpg' })] };
 
@@ -16,7 +17,7 @@ const QUEUED_TAPS = 5000;
 async function keepWriting(app: App) {
   const shown = { quantity: -1 };
   await app.page.exposeFunction('report', (text: string) => (shown.quantity = quantityIn(text)));
-  await app.button('Adjust quantity').evaluate((figure) => {
+  await stockShown(app).evaluate((figure) => {
     const observer = new MutationObserver(() => window['report'](figure.textContent));
     observer.observe(figure, { subtree: true, characterData: true, childList: true });
   });
@@ -40,11 +41,33 @@ test('every write that was shown survives a kill in mid-write', async ({ app }) 
     await app.killAndRestart();
 
     await app.card('Hinge').click();
-    const stored = quantityIn(await app.button('Adjust quantity').textContent());
+    const stored = quantityIn(await stockShown(app).textContent());
     expect(stored, 'nothing that was shown is lost').toBeGreaterThanOrEqual(shown.quantity);
     expect(stored, 'the kill came while writes were under way').toBeLessThan(before + QUEUED_TAPS);
     before = stored;
   }
+});
+
+test('a save that finds no room says so, keeps the form, and works once there is room', async ({ app }) => {
+  const refusal = app.text('Could not save the item. There is not enough space on this device.');
+  await startItem(app, { name: 'Hinge' });
+  await leaveRoomFor(app.page, 0);
+
+  // The browser grants a file its room ahead of time, and that has to be used up first.
+  let count = 0;
+  while (!(await refusal.isVisible())) {
+    count += 1;
+    await fillItem(app, { size: `${count}`, quantity: '1', notes: '🔩'.repeat(5000) });
+    await app.press('Save and add another');
+    await expect(app.text(`Saved Hinge ${count}`).or(refusal)).toBeVisible();
+  }
+  await leaveRoomFor(app.page, 100_000_000);
+  await save(app);
+  await app.restart();
+  await expect(app.text(`${count} items`)).toBeVisible();
+
+  // SQLite's worker also reports the refusal as an uncaught error.
+  app.excuse(/^QuotaExceededError/);
 });
 
 const PAGE_SIZE = 4096;

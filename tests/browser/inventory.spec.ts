@@ -4,7 +4,7 @@ import { expect, test } from './support/app';
 import type { App } from './support/app';
 import { thumbnailIn } from './support/pictures';
 import { scrollTo } from './support/places';
-import { expectShelf, stockCards } from './support/shelf';
+import { expectShelf, stockCards, stockShown } from './support/shelf';
 import { shelfOfBolts } from './support/workshops';
 
 const items = (category: 'lumber' | 'fasteners', name: string, sizes: string[]) =>
@@ -85,7 +85,7 @@ test('the order is by name and size, or by the latest change, and is remembered'
   for (const bolt of ['Bolt M6,', 'Bolt M60,', 'Bolt M10,']) {
     await app.card(bolt).click();
     await app.press('Increase quantity');
-    await expect(app.button('Adjust quantity')).toHaveText('3 pcs');
+    await expect(stockShown(app)).toHaveText('3 pcs');
     await openList(app, 'Inventory');
   }
   await app.press('Order: By name and size');
@@ -98,6 +98,7 @@ test('the order is by name and size, or by the latest change, and is remembered'
 });
 
 test('Done closes the search keyboard and keeps the query', async ({ app }) => {
+  await app.seed({ items: BOLTS });
   await search(app, 'screw');
   await app.page.keyboard.press('Enter');
   await expect(app.field('Search')).not.toBeFocused();

@@ -3,8 +3,9 @@ import { openList, save } from './support/actions';
 import { expect, test } from './support/app';
 import type { App } from './support/app';
 import { figure, namesFromTop } from './support/places';
+import { stockShown } from './support/shelf';
 
-const expectInStock = (app: App, amount: string) => expect(app.button('Adjust quantity')).toHaveText(amount);
+const expectInStock = (app: App, amount: string) => expect(stockShown(app)).toHaveText(amount);
 
 async function openScrews(app: App, quantity: string) {
   await app.seed({ items: [anItem({ name: 'Screw', quantity })] });
@@ -23,9 +24,9 @@ test('the detail shows what is needed, and leads to the projects and the other s
   await expect(figure(app, 'To buy')).toHaveText('3 pcs');
   await expect
     .poll(() => namesFromTop(app.button(/ pcs$/)))
-    .toEqual(['Shelf, 5 pcs', '4x30, 60 pcs', '4x100, 7 pcs']);
+    .toEqual(['Shelf, Active, 5 pcs', '4x30, 60 pcs', '4x100, 7 pcs']);
 
-  await app.press('Shelf, 5 pcs');
+  await app.press('Shelf, Active, 5 pcs');
   await expect(app.role('heading', 'Shelf')).toBeVisible();
   await app.press('Back');
   await app.press('4x30, 60 pcs');

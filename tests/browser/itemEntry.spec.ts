@@ -97,8 +97,9 @@ test('changing the unit of an item that a project needs warns', async ({ app }) 
   await expect(warning).toBeHidden();
 });
 
+// The browser is closed under the app, not killed: it would not have written its localStorage yet.
 test.describe('when the app is ended', () => {
-  test('during a trip to the file chooser, the form comes back with its photo, once', async ({ app }) => {
+  test('during a trip to the file chooser, the form comes back with its photo', async ({ app }) => {
     await startItem(app, { ...SCREWS, notes: 'Top drawer' });
     await takePhoto(app);
     await openChooser(app);

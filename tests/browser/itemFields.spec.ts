@@ -3,6 +3,7 @@ import { fillItem, save, startItem } from './support/actions';
 import { expect, test } from './support/app';
 import type { App } from './support/app';
 import { figure, scrollTo, startInProject } from './support/places';
+import { stockShown } from './support/shelf';
 import { shelfOfBolts } from './support/workshops';
 
 const HINGE = { name: 'Hinge', quantity: '2' };
@@ -102,7 +103,7 @@ test.describe('on a German device', () => {
     await app.press('Edit');
     await expect(app.field('Quantity')).toHaveValue('1250,5');
     await save(app);
-    await expect(app.button('Adjust quantity')).toHaveText('1.250,5 pcs');
+    await expect(stockShown(app)).toHaveText('1.250,5 pcs');
     await expect(figure(app, 'Unit price')).toHaveText('3,20');
   });
 });

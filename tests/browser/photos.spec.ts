@@ -1,5 +1,13 @@
 import { anItem, aProject, aRequirement } from '../support/rows';
-import { attachPhoto, choosePhoto, openList, save, startItem, takePhoto } from './support/actions';
+import {
+  attachPhoto,
+  choosePhoto,
+  openList,
+  PREPARING_A_PHOTO,
+  save,
+  startItem,
+  takePhoto,
+} from './support/actions';
 import { expect, test } from './support/app';
 import type { App } from './support/app';
 import {
@@ -12,18 +20,17 @@ import {
   thumbnailIn,
   zoomedPhoto,
 } from './support/pictures';
-import { sheetButton } from './support/places';
+import { photoFiles, sheetButton } from './support/places';
+import { databaseOf, leaveApp, putDatabase, startApp } from './support/storage';
 import { leaveRoomFor, storedPhotos } from './support/stored';
 
 const HINGE = { name: 'Hinge', quantity: '2' };
 const SMALL = { width: 800, height: 600 };
 const NO_SPACE = 'Not enough space to save the photo';
 
-const photoNames = async (app: App) => Object.keys(await storedPhotos(app.page));
-
 /** The store comes to hold this many photos, each with its thumbnail, and nothing else. */
 const expectPhotoCount = (app: App, count: number) =>
-  expect.poll(() => photoNames(app)).toHaveLength(count * 2);
+  expect.poll(() => photoFiles(app)).toHaveLength(count * 2);
 
 async function editHinge(app: App) {
   await openList(app, 'Inventory');
@@ -100,7 +107,7 @@ test.describe('with room for a record but not for a photo', () => {
   async function chooseTooLarge(app: App) {
     await leaveRoomFor(app.page, 1_500_000);
     await choosePhoto(app, await drawJpeg(app.page, { width: 2048, height: 2048 }, 'noise'));
-    await expect(app.role('alert')).toHaveText(NO_SPACE);
+    await expect(app.role('alert')).toHaveText(NO_SPACE, PREPARING_A_PHOTO);
   }
 
   test('a new item is kept without its photo', async ({ app }) => {
@@ -122,7 +129,7 @@ test.describe('with room for a record but not for a photo', () => {
     await chooseTooLarge(app);
     await app.field('Quantity').fill('3');
     await save(app);
-    expect(await photoNames(app)).toEqual(['old.jpg', 'thumbnail-old.jpg']);
+    expect(await photoFiles(app)).toEqual(['old.jpg', 'thumbnail-old.jpg']);
 
     await app.restart();
     await expect(thumbnailIn(app.card('Hinge, 3 pcs'))).toBeVisible();
@@ -152,12 +159,9 @@ test('only the shot that is accepted is stored', async ({ app }) => {
 });
 
 test('a missing file shows the placeholder', async ({ app }) => {
-  await app.seed({ items: [anItem({ ...HINGE, photoPath: 'lost.jpg' })] });
-  await expect(thumbnailIn(app.card('Hinge'))).toBeVisible();
-  await app.page.evaluate(
-    () => new Promise((resolve) => (indexedDB.deleteDatabase('photos').onblocked = resolve)),
-  );
-  await app.restart();
+  await leaveApp(app.page);
+  await putDatabase(app.page, await databaseOf({ items: [anItem({ ...HINGE, photoPath: 'lost.jpg' })] }));
+  await startApp(app.page);
 
   await app.card('Hinge').click();
   await app.press('View photo');
@@ -170,7 +174,7 @@ test('no file outlives its record', async ({ app }) => {
   await startItem(app, HINGE);
   await takePhoto(app);
   await save(app);
-  const first = await photoNames(app);
+  const first = await photoFiles(app);
 
   await test.step('replacing leaves only the new photo', async () => {
     await editHinge(app);
@@ -178,7 +182,7 @@ test('no file outlives its record', async ({ app }) => {
     await expectPhotoCount(app, 2);
     await save(app);
     await expectPhotoCount(app, 1);
-    expect(await photoNames(app)).not.toEqual(first);
+    expect(await photoFiles(app)).not.toEqual(first);
   });
 
   await test.step('a form that is discarded stores nothing', async () => {

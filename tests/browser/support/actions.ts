@@ -97,8 +97,11 @@ export async function choosePhoto(app: App, file: PictureFile) {
   await (await openChooser(app)).setFiles(file);
 }
 
-/** Chooses a form's first photo and waits until it is prepared, which for the largest takes a while. */
+/** The largest pictures take a busy machine longer than any other step. */
+export const PREPARING_A_PHOTO = { timeout: 60_000 };
+
+/** Chooses a form's first photo and waits until it is prepared. */
 export async function attachPhoto(app: App, file: PictureFile) {
   await choosePhoto(app, file);
-  await app.button('Remove photo').waitFor({ timeout: 60_000 });
+  await app.button('Remove photo').waitFor(PREPARING_A_PHOTO);
 }

@@ -16,7 +16,7 @@ export class App {
   context: BrowserContext;
   page: Page;
   /** Console errors, uncaught errors and requests that leave the machine. Any left at the end fails the flow. */
-  readonly complaints: string[] = [];
+  complaints: string[] = [];
   readonly profile = mkdtempSync(join(tmpdir(), 'materials-profile-'));
 
   constructor(private readonly device: Device) {}
@@ -46,6 +46,11 @@ export class App {
   async killAndRestart() {
     await kill(this.context);
     await this.start();
+  }
+
+  /** Drops the complaints so far that the flow has provoked on purpose. */
+  excuse(provoked: RegExp) {
+    this.complaints = this.complaints.filter((complaint) => !provoked.test(complaint));
   }
 
   seed(rows: Rows) {

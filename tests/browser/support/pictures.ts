@@ -23,10 +23,9 @@ export async function drawJpeg(page: Page, size: Dimensions, motif: 'quarters' |
         pen.fillRect(((at % 2) * width) / 2, (Math.floor(at / 2) * height) / 2, width / 2, height / 2);
       }
       if (isNoise) {
-        const noise = new Uint8ClampedArray(width * height * 4).map((_, at) =>
-          at % 4 === 3 ? 255 : Math.random() * 256,
-        );
-        pen.putImageData(new ImageData(noise, width), 0, 0);
+        const OPAQUE = 0xff000000;
+        const pixels = new Uint32Array(width * height).map(() => OPAQUE | (Math.random() * 2 ** 24));
+        pen.putImageData(new ImageData(new Uint8ClampedArray(pixels.buffer), width), 0, 0);
       }
       const reader = new FileReader();
       reader.readAsDataURL(await canvas.convertToBlob({ type: 'image/jpeg' }));

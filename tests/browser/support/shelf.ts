@@ -1,8 +1,11 @@
 import { expect } from './app';
 import type { App } from './app';
-import { namesFromTop } from './places';
+import { figure, namesFromTop } from './places';
 
 export const stockCards = (app: App) => app.button(/, (Lumber|Fasteners|Paint|Tools|Other)(, .+ short)?$/);
+
+/** The quantity between − and + on an item's detail. */
+export const stockShown = (app: App) => figure(app, 'In stock').getByText(/\d/);
 
 /** The inventory shows these names and sizes, and these subheadings, and no others. */
 export async function expectShelf(app: App, expected: string[]) {
