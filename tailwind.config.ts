@@ -17,6 +17,8 @@ export default {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- the preset's types are not a module
   presets: [require('nativewind/preset')],
   darkMode: 'media',
+  // Otherwise every element in a browser carries fifty variables, which slows each restyle.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: { transparent: 'transparent', ...mapValues(PALETTES.light, (_, name) => `var(--${name})`) },
     fontFamily: FONTS,

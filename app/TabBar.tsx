@@ -19,13 +19,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const lineCount = useAppSelector((app) => selectUnorderedLines(app).length);
   const isWide = useIsWide();
   const isListInSight = useIsListInSight(current && getFocusedRouteNameFromRoute(current));
-  if (!isListInSight) return null;
 
   return (
     <View
       role="tablist"
       className="absolute bottom-0 left-0 flex-row border-t border-hairline bg-panel"
       style={{
+        display: isListInSight ? 'flex' : 'none',
         width: isWide ? LIST_PANE_WIDTH + insets.left : '100%',
         height: TAB_BAR_HEIGHT + insets.bottom,
         paddingBottom: insets.bottom,

@@ -7,10 +7,9 @@ import { TextBox, VERBATIM } from './TextBox';
 interface Props {
   value: string;
   onChange: (query: string) => void;
-  onFocus?: () => void;
 }
 
-export function SearchBox({ value, onChange, onFocus }: Props): ReactNode {
+export function SearchBox({ value, onChange }: Props): ReactNode {
   return (
     <View className="justify-center">
       <TextBox
@@ -19,7 +18,7 @@ export function SearchBox({ value, onChange, onFocus }: Props): ReactNode {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-        onFocus={onFocus}
+
         className="border border-hairline bg-panel pl-10 pr-touch focus:border-ink web:outline-none"
         {...VERBATIM}
       />

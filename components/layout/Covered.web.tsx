@@ -1,6 +1,7 @@
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
 import type { CoveredProps } from './Covered';
+import { OutOfSight } from './outOfSight';
 
 let focusedLastAnywhere: Element | null = null;
 document.addEventListener('focusin', () => (focusedLastAnywhere = document.activeElement));
@@ -16,6 +17,8 @@ function canHoldFocus(element: Element | null): element is HTMLElement {
 
 /** In a browser it is kept from the keyboard too, and whatever is in front holds on to the focus. */
 export function Covered({ covered, showsThrough, children }: CoveredProps): ReactNode {
+  const isHidden = covered && !showsThrough;
+  const isOutOfSight = use(OutOfSight) || isHidden;
   const frame = useRef<HTMLDivElement>(null);
   const focusedLastHere = useRef<HTMLElement>(null);
 
@@ -42,9 +45,9 @@ export function Covered({ covered, showsThrough, children }: CoveredProps): Reac
       inert={covered}
       aria-hidden={covered}
       onFocus={(event) => (focusedLastHere.current = event.target)}
-      className={`absolute inset-0 flex flex-col outline-none ${covered && !showsThrough ? 'invisible' : ''}`}
+      className={`absolute inset-0 flex flex-col outline-none ${isHidden ? '[content-visibility:hidden]' : ''}`}
     >
-      {children}
+      <OutOfSight value={isOutOfSight}>{children}</OutOfSight>
     </div>
   );
 }

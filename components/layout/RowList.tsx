@@ -1,15 +1,19 @@
 import { FlashList } from '@shopify/flash-list';
 import type { FlashListRef } from '@shopify/flash-list';
-import { createContext, use, useCallback, useEffect, useRef, useState } from 'react';
+import { createContext, memo, use, useCallback, useEffect, useRef, useState } from 'react';
 import type { ComponentType, ReactElement, ReactNode } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import { GUTTER } from '@/assets/theme/tokens';
 import { KEYBOARD_HABITS } from './keyboardHabits';
+import { OutOfSight } from './outOfSight';
 import { Section } from './Section';
 
 /** The foot stays clear of the floating main action. */
 export const LIST_PADDING = { paddingHorizontal: GUTTER, paddingTop: 4, paddingBottom: 96 };
 const NO_ANCHOR = { disabled: true };
+// The list would otherwise lay its first screen out two rows at a time.
+const WHOLE_SCREEN_AT_ONCE = { initialDrawBatchSize: 12 };
+const DRAW_AHEAD = 250;
 
 /** Where a list keeps its first visible row while a rotation mounts it anew. */
 export const Bookmark = createContext<Map<'row', number> | null>(null);
@@ -28,6 +32,13 @@ interface Props<Row> {
 
 /** Any list that can grow long. Only the rows near the screen are mounted. */
 export function RowList<Row extends object>(props: Props<Row>): ReactNode {
+  return <RowsInSight props={props} isOutOfSight={use(OutOfSight)} />;
+}
+
+// Measuring rows that nobody sees would slow the screen in front, so such a list catches up when it is back.
+const RowsInSight = memo(Rows, (last, next) => next.isOutOfSight || next.props === last.props) as typeof Rows;
+
+function Rows<Row extends object>({ props }: { props: Props<Row>; isOutOfSight: boolean }): ReactNode {
   const { rows, keyOf, renderRow, header, empty, filter, scrollView } = props;
   const list = useRef<FlashListRef<Row | string>>(null);
 
@@ -59,6 +70,8 @@ export function RowList<Row extends object>(props: Props<Row>): ReactNode {
       onScroll={() => bookmark?.set('row', list.current?.getFirstVisibleIndex() ?? 0)}
       contentContainerStyle={LIST_PADDING}
       maintainVisibleContentPosition={NO_ANCHOR}
+      overrideProps={WHOLE_SCREEN_AT_ONCE}
+      drawDistance={DRAW_AHEAD}
       {...KEYBOARD_HABITS}
     />
   );

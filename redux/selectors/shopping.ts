@@ -1,4 +1,4 @@
-import { createSelector } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import { keepTotal } from '@/domain/costs';
 import type { Id, Records } from '@/domain/records';
 import { aisleOrder, shoppingLineOf, shoppingLines } from '@/domain/shopping/list';
@@ -10,9 +10,23 @@ import { selectItemComparator } from './inventory';
 
 const selectRecords = (state: AppState): Records => state.records;
 
+/** Most changes leave every line as it is, and then nothing that shows the list is redrawn. */
+const SAME_WHILE_ALIKE = {
+  memoize: lruMemoize,
+  memoizeOptions: {
+    resultEqualityCheck: (a: unknown[], b: unknown[]) =>
+      a.length === b.length && a.every((line, at) => line === b[at]),
+  },
+};
+
 export const selectIncludePlanning = (state: AppState): boolean => state.settings.includePlanning;
 
-export const selectUnorderedLines = createSelector(selectRecords, selectIncludePlanning, shoppingLines);
+export const selectUnorderedLines = createSelector(
+  selectRecords,
+  selectIncludePlanning,
+  shoppingLines,
+  SAME_WHILE_ALIKE,
+);
 
 export const selectEstimate = createSelector(selectUnorderedLines, keepTotal());
 
@@ -29,6 +43,7 @@ export const selectStranded = createSelector(
   selectRecords,
   selectIncludePlanning,
   (records, includePlanning) => purchasesAt('stranded', records, includePlanning),
+  SAME_WHILE_ALIKE,
 );
 
 export const selectLineCountWithPlanning = createSelector(

@@ -5,11 +5,13 @@ import { Choice } from '@/components/controls/Choice';
 import { IconButton } from '@/components/controls/IconButton';
 import { showSheet } from '@/components/sheets/layers';
 import type { ItemOrder } from '@/domain/settings';
+import { useAppSelector } from '@/hooks/store';
 import { useWrites } from '@/hooks/useWrites';
 
 const ORDER_NAMES: Record<ItemOrder, string> = { name: 'By name and size', recent: 'Recently changed' };
 
-export function OrderButton({ order }: { order: ItemOrder }): ReactNode {
+export function OrderButton(): ReactNode {
+  const order = useAppSelector((state) => state.settings.itemOrder);
   const { setSettings } = useWrites();
 
   const choose = async (): Promise<void> => {

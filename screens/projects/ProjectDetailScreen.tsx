@@ -1,9 +1,8 @@
-import { useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/cards/Pill';
 import { Button } from '@/components/controls/Button';
-import { Choice } from '@/components/controls/Choice';
+import { ButtonRow } from '@/components/controls/ButtonRow';
 import { IconButton } from '@/components/controls/IconButton';
 import { Page } from '@/components/layout/Page';
 import { editProject } from '@/domain/projects/projects';
@@ -13,32 +12,20 @@ import { useWrites } from '@/hooks/useWrites';
 import { selectProject } from '@/redux/selectors/projects';
 import { GoneScreen } from '../GoneScreen';
 import type { ScreenProps } from '../routes';
-import { CostSummary } from './completion/CostSummary';
 import { useReopen } from './completion/useReopen';
-import { Materials } from './materials/Materials';
-import { Overview } from './Overview';
-import { Timeline } from './photos/Timeline';
-import { Steps } from './steps/Steps';
+import { ProjectParts } from './ProjectParts';
 import { useDeleteProject } from './useDeleteProject';
-
-const SEGMENTS = { materials: 'Materials', steps: 'Steps', photos: 'Photos', overview: 'Overview' };
 
 export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectDetail'>): ReactNode {
   const { projectId } = route.params;
   const { write } = useWrites();
   const project = useAppSelector((state) => selectProject(state, projectId));
-  const [segment, setSegment] = useState<keyof typeof SEGMENTS>('materials');
   const deleteProject = useDeleteProject(navigation.goBack);
   const reopen = useReopen();
   if (!project) return <GoneScreen noun="project" onBack={navigation.goBack} />;
 
   const isOpen = project.status !== 'completed';
   const moveTo = (status: OpenStatus) => () => write('change the status', editProject(projectId, { status }));
-  const complete = (): void => {
-    // The summary, which follows, takes the place of the materials.
-    setSegment('materials');
-    navigation.navigate('Completion', { projectId });
-  };
 
   const actions = (
     <>
@@ -57,31 +44,19 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
   );
   return (
     <Page title={project.title} onBack={navigation.goBack} actions={actions}>
-      <View className="gap-1 px-gutter pt-3">
-        <View className="flex-row flex-wrap items-center gap-2">
+      <View className="px-gutter pt-3">
+        <ButtonRow>
           {project.status === 'planning' && <Button label="Start" onPress={moveTo('active')} />}
           {project.status === 'active' && <Button label="Back to Planning" onPress={moveTo('planning')} />}
           {isOpen ? (
-            <Button label="Complete" onPress={complete} />
+            <Button label="Complete" onPress={() => navigation.navigate('Completion', { projectId })} />
           ) : (
             <Button label="Reopen" onPress={() => reopen(project)} />
           )}
-        </View>
-        <Choice
-          kind="tabs"
-          label="Parts of the project"
-          options={SEGMENTS}
-          value={segment}
-          onChange={setSegment}
-        />
+        </ButtonRow>
       </View>
-      <View className="flex-1">
-        {segment === 'materials' &&
-          (isOpen ? <Materials projectId={projectId} /> : <CostSummary projectId={projectId} />)}
-        {segment === 'steps' && <Steps projectId={projectId} isOpen={isOpen} />}
-        {segment === 'photos' && <Timeline projectId={projectId} isOpen={isOpen} />}
-        {segment === 'overview' && <Overview project={project} />}
-      </View>
+      {/* Completing starts the parts anew, on the cost summary. */}
+      <ProjectParts key={project.completedAt} project={project} />
     </Page>
   );
 }

@@ -33,7 +33,7 @@ function slideOf({ item }: ShoppingLine): SlideContent {
 }
 
 export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewer'>): ReactNode {
-  const { itemId } = route.params;
+  const [itemId, setItemId] = useState(route.params.itemId);
   const dispatch = useAppDispatch();
   const { write } = useWrites();
   const lines = useAppSelector(selectLines);
@@ -50,6 +50,11 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
   });
 
   useBackKey(useIsFocused() ? navigation.goBack : undefined);
+
+  // The list marks the line from the route. Out of sight it need not, and paging is quicker without.
+  useEffect(() => {
+    if (isBesideList) navigation.setParams({ itemId });
+  }, [isBesideList, itemId, navigation]);
 
   // Restocking beside the viewer can take its line off the list.
   const isGone = line === undefined;
@@ -84,7 +89,7 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
         <ZoomStage
           slides={slides}
           index={index}
-          onPage={(to) => navigation.setParams({ itemId: slides[to]?.key })}
+          onPage={(to) => setItemId(slides[to]?.key ?? itemId)}
           onClose={navigation.goBack}
           onTap={() => setShowsPanel((shows) => !shows)}
         />

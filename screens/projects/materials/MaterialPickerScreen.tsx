@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { MainAction } from '@/components/controls/MainAction';
@@ -19,7 +19,8 @@ export function MaterialPickerScreen({ navigation, route }: ScreenProps<'Materia
   const { projectId } = route.params;
   const items = useAppSelector(selectItemsByName);
   const [query, setQuery] = useState('');
-  const rows = useMemo(() => foundRows(searchItems(items, query)), [items, query]);
+  const sought = useDeferredValue(query);
+  const rows = useMemo(() => foundRows(searchItems(items, sought)), [items, sought]);
 
   const pick = useCallback(
     async (item: Item) => {
@@ -38,7 +39,7 @@ export function MaterialPickerScreen({ navigation, route }: ScreenProps<'Materia
         rows={rows}
         keyOf={(item) => item.id}
         renderRow={renderRow}
-        filter={query}
+        filter={sought}
         empty={
           <EmptyState icon="search" title="No matches" message="A new item starts with none in stock." />
         }

@@ -64,6 +64,7 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
         onDragEnd={drop}
         dragHitSlop={HANDLE_COLUMN}
         ListHeaderComponent={isShort ? progress : undefined}
+        initialNumToRender={8}
         windowSize={3}
         containerStyle={FILL}
         contentContainerStyle={LIST_PADDING}

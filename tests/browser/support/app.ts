@@ -11,6 +11,10 @@ import { seed, startApp } from './storage';
 
 type Name = string | RegExp;
 
+export function startingWith(text: string) {
+  return new RegExp(`^${text.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}`);
+}
+
 /** The app in a real browser, found by roles and names as a screen reader would. */
 export class App {
   context: BrowserContext;
@@ -35,6 +39,12 @@ export class App {
     });
     this.page = this.context.pages()[0];
     await startApp(this.page);
+  }
+
+  async finish() {
+    await this.context.close();
+    rmSync(this.profile, { recursive: true, force: true, maxRetries: 3 });
+    expect(this.complaints).toEqual([]);
   }
 
   async restart() {
@@ -66,7 +76,7 @@ export class App {
   checkbox = (name: Name) => this.role('checkbox', name);
 
   /** A button whose name starts with this text, as a card's does. */
-  card = (start: string) => this.button(new RegExp(`^${start.replace(/[^\p{L}\p{N} ]/gu, '\\$&')}`));
+  card = (start: string) => this.button(startingWith(start));
 
   /** Text on a screen that is in sight. */
   text = (text: Name) => this.page.getByText(text, { exact: true }).filter({ visible: true });
@@ -81,9 +91,7 @@ export const test = base.extend<{ device: Device; app: App }>({
     const app = new App(device);
     await app.start();
     await run(app);
-    await app.context.close();
-    rmSync(app.profile, { recursive: true, force: true, maxRetries: 3 });
-    expect(app.complaints).toEqual([]);
+    await app.finish();
   },
 });
 

@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Choice } from '@/components/controls/Choice';
+import type { Project } from '@/domain/records';
+import { CostSummary } from './completion/CostSummary';
+import { Materials } from './materials/Materials';
+import { Overview } from './Overview';
+import { Timeline } from './photos/Timeline';
+import { Steps } from './steps/Steps';
+
+const PARTS = { materials: 'Materials', steps: 'Steps', photos: 'Photos', overview: 'Overview' };
+
+export function ProjectParts({ project }: { project: Project }): ReactNode {
+  const [part, setPart] = useState<keyof typeof PARTS>('materials');
+  const projectId = project.id;
+  const isOpen = project.status !== 'completed';
+  return (
+    <>
+      <View className="px-gutter pt-1">
+        <Choice kind="tabs" label="Parts of the project" options={PARTS} value={part} onChange={setPart} />
+      </View>
+      <View className="flex-1">
+        {part === 'materials' &&
+          (isOpen ? <Materials projectId={projectId} /> : <CostSummary projectId={projectId} />)}
+        {part === 'steps' && <Steps projectId={projectId} isOpen={isOpen} />}
+        {part === 'photos' && <Timeline projectId={projectId} isOpen={isOpen} />}
+        {part === 'overview' && <Overview project={project} />}
+      </View>
+    </>
+  );
+}
