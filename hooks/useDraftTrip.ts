@@ -11,7 +11,7 @@ export interface Trip {
 }
 
 /** Keeps the draft for the length of a trip and no longer. */
-export function useDraftTrip(draft: Draft): Trip {
+export function useDraftTrip(draft: Draft, edits: object): Trip {
   const dispatch = useAppDispatch();
   const isAway = useRef(false);
 
@@ -22,7 +22,7 @@ export function useDraftTrip(draft: Draft): Trip {
 
   useOnReturn(end);
   // Typing on, or leaving the form, also shows that the user is back.
-  useEffect(() => end, [end, draft.text]);
+  useEffect(() => end, [end, edits]);
 
   return {
     begin() {

@@ -26,8 +26,8 @@ export function useEditor<Fields extends object>(
 ): Editor<Fields> {
   const photoPath = form.text[photoName] || null;
   useHeldPhoto(photoPath);
-  const trip = useDraftTrip({ ...subject, text: form.text, photoPath });
-  const intake = usePhotoIntake((path) => form.set(photoName, path), trip);
+  const trip = useDraftTrip({ ...subject, text: form.text, photoPath }, form.edits);
+  const intake = usePhotoIntake((path) => form.set(photoName, path), { trip });
   const guard = useLeaveGuard(form.isChanged || intake.isBusy);
 
   return {

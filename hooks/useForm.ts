@@ -16,6 +16,8 @@ interface BoundField extends Omit<TextBoxProps, 'label'> {
 
 export interface Form<Fields> {
   readonly text: Typed<Fields>;
+  /** What was typed over the untouched text. It is a new object only after typing. */
+  readonly edits: Partial<Typed<Fields>>;
   readonly isChanged: boolean;
   set: (name: keyof Fields, text: string) => void;
   /** A field's props. With `next`, its keyboard has a Next key that leads there. */
@@ -28,25 +30,35 @@ export interface Form<Fields> {
   restart: (text: Typed<Fields>) => void;
 }
 
+interface Source<Fields> {
+  initial: Typed<Fields>;
+  /** `initial` is the record as it is stored now, which untouched fields go on following. */
+  isStored: boolean;
+  restored?: Readonly<Record<string, string>>;
+}
+
 /** Text as typed, read by the domain's readers. Errors appear with the first attempt to save. */
 export function useForm<Fields extends object>(
   readers: Readers<Fields>,
-  initial: Typed<Fields>,
-  restored?: Readonly<Record<string, string>>,
+  { initial, isStored, restored }: Source<Fields>,
 ): Form<Fields> {
   const numbers = useNumberText();
-  const [untouched, setUntouched] = useState(initial);
-  const [text, setText] = useState<Typed<Fields>>({ ...initial, ...restored });
+  const [start, setStart] = useState(initial);
+  const untouched = isStored ? initial : start;
+  const [edits, setEdits] = useState(() => differing(restored ?? {}, initial));
+  const text = { ...untouched, ...edits };
   const [showsErrors, setShowsErrors] = useState(false);
   const [boxes] = useState(() => new Map<keyof Fields, TextBoxHandle | null>());
 
   const names = Object.keys(readers) as (keyof Fields)[];
   const changed = names.filter((name) => text[name] !== untouched[name]);
-  const set: Form<Fields>['set'] = (name, typed) => setText((before) => ({ ...before, [name]: typed }));
+  const set: Form<Fields>['set'] = (name, typed) =>
+    setEdits((before) => differing({ ...before, [name]: typed }, untouched));
   const focus: Form<Fields>['focus'] = (name) => boxes.get(name)?.focus();
 
   return {
     text,
+    edits,
     isChanged: changed.length > 0,
     set,
     focus,
@@ -72,9 +84,14 @@ export function useForm<Fields extends object>(
     },
     changedOf: (fields) => Object.fromEntries(changed.map((name) => [name, fields[name]])) as Partial<Fields>,
     restart(next) {
-      setUntouched(next);
-      setText(next);
+      setStart(next);
+      setEdits({});
       setShowsErrors(false);
     },
   };
+}
+
+function differing<Text extends object>(typed: object, untouched: Text): Partial<Text> {
+  const entries = Object.entries(typed).filter(([name, text]) => text !== untouched[name as keyof Text]);
+  return Object.fromEntries(entries) as Partial<Text>;
 }

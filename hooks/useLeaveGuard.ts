@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { ask } from '@/components/sheets/ask';
+import { askToDiscard } from '@/components/sheets/ask';
 
 interface LeaveGuard {
   /** Goes back without a question, once the form is saved. */
@@ -15,15 +15,7 @@ export function useLeaveGuard(isChanged: boolean): LeaveGuard {
   const isSaved = useRef(false);
 
   usePreventRemove(isChanged, async ({ data }) => {
-    const mayLeave =
-      isSaved.current ||
-      (await ask({
-        title: 'Discard your changes?',
-        icon: 'edit-3',
-        message: 'What you entered here has not been saved.',
-        answers: ['Discard'],
-      }));
-    if (mayLeave) navigation.dispatch(data.action);
+    if (isSaved.current || (await askToDiscard())) navigation.dispatch(data.action);
   });
 
   return {

@@ -1,9 +1,11 @@
 import { Camera } from 'expo-camera';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { useEffect, useRef, useState } from 'react';
+import { toast } from '@/components/feedback/toasts';
 import { openSettings } from '@/components/photos/openSettings';
 import type { PhotoIntake } from '@/components/photos/PhotoField';
 import type { PhotoTrouble } from '@/components/photos/PhotoTroubleNotice';
+import { TROUBLE_TEXT } from '@/components/photos/PhotoTroubleNotice';
 import { Viewfinder } from '@/components/photos/Viewfinder';
 import { showScreen } from '@/components/sheets/layers';
 import type { PhotoPath } from '@/domain/records';
@@ -12,8 +14,17 @@ import { useAppDispatch } from './store';
 import type { Trip } from './useDraftTrip';
 import { useOnReturn } from './useOnReturn';
 
+interface Options {
+  trip?: Trip;
+  /** `onSaved` writes the record itself, and so is still called after its screen has closed. */
+  outlivesScreen?: boolean;
+}
+
 /** Gets a picture from the camera or the library and stores it. Its path goes to `onSaved`, whose it then is. */
-export function usePhotoIntake(onSaved: (path: PhotoPath) => unknown, trip?: Trip): PhotoIntake {
+export function usePhotoIntake(
+  onSaved: (path: PhotoPath) => unknown,
+  { trip, outlivesScreen }: Options = {},
+): PhotoIntake {
   const dispatch = useAppDispatch();
   const [isBusy, setIsBusy] = useState(false);
   const [trouble, setTrouble] = useState<PhotoTrouble>();
@@ -34,8 +45,9 @@ export function usePhotoIntake(onSaved: (path: PhotoPath) => unknown, trip?: Tri
     setTrouble(undefined);
     setIsBusy(true);
     const saved = await dispatch(savePhoto(uri));
-    if (!saved.ok) setTrouble(saved.fault);
-    else if (isMounted.current) await onSaved(saved.path);
+    if (!saved.ok && isMounted.current) setTrouble(saved.fault);
+    else if (!saved.ok) toast('failure', TROUBLE_TEXT[saved.fault]);
+    else if (isMounted.current || outlivesScreen) await onSaved(saved.path);
     else await dispatch(releasePhotos([saved.path]));
     setIsBusy(false);
   };

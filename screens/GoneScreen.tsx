@@ -2,11 +2,22 @@ import type { ReactNode } from 'react';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { Page } from '@/components/layout/Page';
 
-/** A record can be deleted from another tab while its screen is open. */
-export function GoneScreen({ noun, onBack }: { noun: 'item' | 'project'; onBack: () => void }): ReactNode {
+const FATES = {
+  deleted: { title: 'Deleted', icon: 'trash-2' },
+  completed: { title: 'Completed', icon: 'check-circle' },
+} as const;
+
+interface Props {
+  noun: 'item' | 'project';
+  fate?: keyof typeof FATES;
+  onBack: () => void;
+}
+
+/** A screen can lose its subject from another tab while it is open. */
+export function GoneScreen({ noun, fate = 'deleted', onBack }: Props): ReactNode {
   return (
-    <Page title="Deleted" onBack={onBack}>
-      <EmptyState icon="trash-2" title={`This ${noun} has been deleted`} />
+    <Page title={FATES[fate].title} onBack={onBack}>
+      <EmptyState icon={FATES[fate].icon} title={`This ${noun} has been ${fate}`} />
     </Page>
   );
 }

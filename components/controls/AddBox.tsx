@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { ReactNode } from 'react';
+import type { Dispatch, ReactNode, SetStateAction } from 'react';
 import { View } from 'react-native';
 import type { Reader } from '@/domain/reading';
 import { InlineError } from '../feedback/InlineError';
@@ -9,18 +9,22 @@ import { IconButton } from './IconButton';
 import { TextBox } from './TextBox';
 import type { TextBoxProps } from './TextBox';
 
+export type TextState = readonly [string, Dispatch<SetStateAction<string>>];
+
 interface Props extends Omit<TextBoxProps, 'label'> {
   /** What is added, for the names of the box and the button. */
   noun: string;
+  /** The typed text, which its owner may keep for longer than the box is shown. */
+  draft: TextState;
   read: Reader<string>;
   /** Resolves to what went wrong, which puts the text back. */
   add: (text: string) => Promise<string | undefined>;
 }
 
 /** Adds lines to a list, one after another, without closing the keyboard. */
-export function AddBox({ noun, read, add, ...box }: Props): ReactNode {
+export function AddBox({ noun, draft: [text, setText], read, add, ...box }: Props): ReactNode {
   const numbers = useNumberText();
-  const [text, setText] = useState('');
+
   const [error, setError] = useState<string>();
 
   // The box empties at once, so that the next line can be typed while this one is saved.

@@ -7,7 +7,7 @@ import { toast } from '../feedback/toasts';
 
 export type PhotoTrouble = PhotoFault | 'camera-denied' | 'library-denied';
 
-const TROUBLE_TEXT: Readonly<Record<PhotoTrouble, string>> = {
+export const TROUBLE_TEXT: Readonly<Record<PhotoTrouble, string>> = {
   full: 'Not enough space to save the photo',
   unreadable: 'That file could not be read as a picture. Try another one.',
   'camera-denied':

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '../controls/Button';
 import { ButtonRow } from '../controls/ButtonRow';
 import { IconButton } from '../controls/IconButton';
+import { TapShieldAfter } from '../controls/TapShield';
 import { Touchable } from '../controls/Touchable';
 import { useOneAtATime } from '../controls/useOneAtATime';
 import { InlineError } from '../feedback/InlineError';
@@ -73,6 +74,7 @@ export function Viewfinder({ close }: { close: Close<string> }): ReactNode {
             <View className="size-14 rounded-full bg-ink" />
           </Touchable>
         )}
+        <TapShieldAfter value={shot} />
       </View>
     </DarkPage>
   );

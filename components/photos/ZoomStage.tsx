@@ -29,7 +29,7 @@ export function ZoomStage({ slides, index, onPage, onClose, onTap }: Props): Rea
   return (
     <View
       testID="zoom-stage"
-      className="flex-1 justify-center overflow-hidden"
+      className="flex-1 justify-center overflow-hidden web:overflow-clip"
       onLayout={({ nativeEvent: { layout } }) => setSize({ width: layout.width, height: layout.height })}
     >
       {shown && widthPerHeight === undefined && <Preview path={shown.path} />}

@@ -9,6 +9,7 @@ import { useOneAtATime } from '../controls/useOneAtATime';
 import { useNumberText } from '../feedback/numberText';
 import { problemText } from '../feedback/problemText';
 import type { Close } from './layers';
+import { useSheetGuard } from './sheetGuard';
 
 interface Props<T> extends Omit<FieldProps, 'hint' | 'children'> {
   initial?: string;
@@ -19,6 +20,8 @@ interface Props<T> extends Omit<FieldProps, 'hint' | 'children'> {
   verb?: string;
   /** Something else in the sheet has to finish before it can be saved. */
   isWaiting?: boolean;
+  /** Whether leaving would lose enough to be worth a question. */
+  holdsWork?: (text: string) => boolean;
   hint?: (text: string) => string | null;
   /** Shown between the field and the buttons. */
   children?: (text: string) => ReactNode;
@@ -26,10 +29,23 @@ interface Props<T> extends Omit<FieldProps, 'hint' | 'children'> {
 
 /** The body of a sheet that asks for one value. */
 export function Entry<T>(props: Props<T>): ReactNode {
-  const { initial = '', read, save, close, verb = 'Save', isWaiting, hint, children, ...field } = props;
+  const {
+    initial = '',
+    read,
+    save,
+    close,
+    verb = 'Save',
+    isWaiting,
+    holdsWork,
+    hint,
+    children,
+    ...field
+  } = props;
   const numbers = useNumberText();
   const [text, setText] = useState(initial);
   const [error, setError] = useState<string>();
+
+  useSheetGuard(holdsWork?.(text) ?? false);
 
   const submit = useOneAtATime(async () => {
     if (isWaiting) return;

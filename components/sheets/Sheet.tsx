@@ -1,16 +1,18 @@
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Txt } from '../controls/Txt';
 import { usePalette } from '../layout/palette';
-import { SLIDE_MS } from './layers';
-import type { Layer } from './layers';
+import { askToDiscard } from './ask';
+import type { LayerProps } from './layers';
+import { SheetGuard } from './sheetGuard';
+import { useBackKey } from './useBackKey';
 
-const SLIDE = { duration: SLIDE_MS };
+const SLIDE = { duration: 200 };
 
 // The library's own roles would hide the content from VoiceOver behind one "adjustable" element.
 const SILENT = {
@@ -32,12 +34,19 @@ function Grip(): ReactNode {
   return <View className="my-2.5 h-1 w-9 self-center rounded-full bg-muted" />;
 }
 
-export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: Layer }): ReactNode {
+export function Sheet({ layer: { title, content, close, isLeaving }, isTop }: LayerProps): ReactNode {
   const sheet = useRef<BottomSheet>(null);
   const { height } = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((keyboard) => (keyboard.isVisible ? keyboard.height : 0));
   const { scrim } = usePalette();
+
+  const [isChanged, setIsChanged] = useState(false);
+  const dismiss = useCallback(() => {
+    if (isChanged) void askToDiscard().then((discards) => discards && close());
+    else close();
+  }, [isChanged, close]);
+  useBackKey(isTop ? dismiss : undefined);
 
   useEffect(() => {
     if (isLeaving) sheet.current?.close();
@@ -52,9 +61,12 @@ export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: 
         opacity={1}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
+        // It stays where it is, until `dismiss` has decided.
+        pressBehavior={0}
+        onPress={dismiss}
       />
     ),
-    [scrim],
+    [scrim, dismiss],
   );
 
   return (
@@ -65,7 +77,7 @@ export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: 
         // Unclipped, or a browser would scroll the clipping box towards a field that is still sliding in.
         detached
         enableOverDrag={false}
-        enablePanDownToClose
+        enablePanDownToClose={!isChanged}
         enableContentPanningGesture={false}
         onClose={close}
         topInset={insets.top}
@@ -80,14 +92,14 @@ export function Sheet({ layer: { title, content, close, isLeaving } }: { layer: 
           <View
             role="dialog"
             aria-label={title}
-            onAccessibilityEscape={close}
+            onAccessibilityEscape={dismiss}
             className="w-full max-w-[560px] gap-4 self-center px-gutter"
             style={{ paddingBottom: 20 + (keyboardHeight ? 0 : insets.bottom) }}
           >
             <Txt role="heading" look="title" className="text-center">
               {title}
             </Txt>
-            {content}
+            <SheetGuard value={setIsChanged}>{content}</SheetGuard>
           </View>
         </BottomSheetScrollView>
       </BottomSheet>

@@ -43,3 +43,13 @@ export function ask<const Answer extends string>({
     </>
   ));
 }
+
+export async function askToDiscard(): Promise<boolean> {
+  const answer = await ask({
+    title: 'Discard your changes?',
+    icon: 'edit-3',
+    message: 'What you entered here has not been saved.',
+    answers: ['Discard'],
+  });
+  return answer !== undefined;
+}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Keyboard } from 'react-native';
+import { DOUBLE_TAP_MS } from '../controls/TapShield';
 
 /** Closes a layer, with its answer. Closing it any other way answers `undefined`. */
 export type Close<T = never> = (answer?: T) => void;
@@ -10,11 +11,14 @@ export interface Layer {
   readonly title: string;
   readonly content: ReactNode;
   readonly close: Close;
-  /** Answered, and sliding away. */
+  /** Answered. It stays for a moment, to slide away and to catch a second tap. */
   readonly isLeaving: boolean;
 }
 
-export const SLIDE_MS = 200;
+export interface LayerProps {
+  layer: Layer;
+  isTop: boolean;
+}
 
 let layers: readonly Layer[] = [];
 let lastKey = 0;
@@ -53,9 +57,9 @@ function show<T>(
       if (!layers.some((layer) => layer.key === key && !layer.isLeaving)) return;
       Keyboard.dismiss();
       resolve(answer);
-      if (kind === 'screen') return remove();
+
       setLayers(layers.map((layer) => (layer.key === key ? { ...layer, isLeaving: true } : layer)));
-      setTimeout(remove, SLIDE_MS);
+      setTimeout(remove, DOUBLE_TAP_MS);
     };
     Keyboard.dismiss();
     setLayers([

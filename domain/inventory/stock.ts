@@ -30,9 +30,11 @@ export function withinLimit<T>(items: readonly Item[], plan: Plan<T>): Plan<T> {
 export function changeByHand(before: Item, fields: Partial<Item>, situation: Situation): Plan<Item> {
   const { records, settings, now } = situation;
   const item = { ...before, ...fields, updatedAt: now };
-  const isShort = (version: Item): boolean =>
-    shortfallOf(version, records, settings.includePlanning) !== ZERO;
-  const settlesTick = records.ticks.has(item.id) && isShort(before) && !isShort(item);
+  const isCovered = (includePlanning: boolean): boolean =>
+    shortfallOf(before, records, includePlanning) !== ZERO &&
+    shortfallOf(item, records, includePlanning) === ZERO;
+  // The line may have been ticked before Planning projects were hidden.
+  const settlesTick = records.ticks.has(item.id) && (isCovered(settings.includePlanning) || isCovered(true));
   const changes = { items: { put: [item] }, ticks: { remove: settlesTick ? [item.id] : [] } };
   return withinLimit([item], change(changes, item));
 }

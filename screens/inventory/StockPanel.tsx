@@ -23,6 +23,7 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
     ({ records, settings }) => demandFor(item.id, records, settings.includePlanning).need,
   );
   const leavesOutPlanning = useAppSelector(({ records }) => demandFor(item.id, records, true).need !== need);
+  const tick = useAppSelector(({ records }) => records.ticks.get(item.id));
   const inStock = numbers.amount(item.quantity, item.unit);
 
   const adjust = (): Promise<unknown> =>
@@ -67,6 +68,13 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
           />
         )}
       </View>
+      {tick && (
+        <Txt
+          look="note"
+          tone="amber"
+          className="pt-1 text-center"
+        >{`${numbers.amount(tick.boughtQty, item.unit)} ticked as bought, and not added yet. Raising the stock until nothing is short clears the tick.`}</Txt>
+      )}
     </View>
   );
 }

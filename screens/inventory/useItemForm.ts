@@ -46,5 +46,6 @@ export function useItemForm(params: StackRoutes['ItemEditor']): Form<ItemFields>
     notes: readParagraphs,
     photoPath: readAsIs,
   };
-  return useForm<ItemFields>(readers, initial, params.draft?.text);
+  const isStored = source !== undefined && source.id === params.itemId;
+  return useForm<ItemFields>(readers, { initial, isStored, restored: params.draft?.text });
 }

@@ -3,6 +3,7 @@ import { useNumberText } from '@/components/feedback/numberText';
 import { ask } from '@/components/sheets/ask';
 import { addItem, addItemUnlessTwin, addToTwin } from '@/domain/inventory/items';
 import type { ItemFields } from '@/domain/inventory/items';
+import { ZERO } from '@/domain/numbers/decimal';
 import type { Item } from '@/domain/records';
 import { sameUnit } from '@/domain/sizes/identity';
 import { useAppDispatch } from '@/hooks/store';
@@ -20,14 +21,17 @@ export function useSaveNewItem(): (fields: ItemFields) => Promise<Outcome<Item> 
 
     const { twin } = outcome.failure;
     const canAdd = sameUnit(twin.unit, fields.unit);
+    const addsNone = fields.quantity === ZERO;
+    const merge = addsNone ? 'Use existing' : 'Add to existing';
+    const choice = addsNone ? 'Use that one' : `Add ${numbers.amount(fields.quantity, twin.unit)} to it`;
     const offer = canAdd
-      ? `Add ${numbers.amount(fields.quantity, twin.unit)} to it, or keep both?`
+      ? `${choice}, or keep both?`
       : `This one is counted in ${fields.unit}, so the two cannot be added up.`;
     const answer = await ask({
       title: `You already have ${nameAndSize(twin)}`,
       icon: 'copy',
-      message: `There is ${numbers.amount(twin.quantity, twin.unit)} in stock. ${offer}`,
-      answers: canAdd ? ['Keep both', 'Add to existing'] : ['Keep both'],
+      message: `You have ${numbers.amount(twin.quantity, twin.unit)} in stock. ${offer}`,
+      answers: canAdd ? ['Keep both', merge] : ['Keep both'],
     });
     return answer && dispatch(perform(answer === 'Keep both' ? addItem(fields) : addToTwin(twin.id, fields)));
   };

@@ -4,6 +4,7 @@ import { StatusPill } from '@/components/cards/Pill';
 import { Button } from '@/components/controls/Button';
 import { ButtonRow } from '@/components/controls/ButtonRow';
 import { IconButton } from '@/components/controls/IconButton';
+import { TapShieldAfter } from '@/components/controls/TapShield';
 import { Page } from '@/components/layout/Page';
 import { editProject } from '@/domain/projects/projects';
 import type { OpenStatus } from '@/domain/projects/projects';
@@ -54,6 +55,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
             <Button label="Reopen" onPress={() => reopen(project)} />
           )}
         </ButtonRow>
+        <TapShieldAfter value={project.status} />
       </View>
       {/* Completing starts the parts anew, on the cost summary. */}
       <ProjectParts key={project.completedAt} project={project} />

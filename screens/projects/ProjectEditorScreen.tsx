@@ -39,7 +39,11 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
     status: project?.status ?? 'planning',
     targetPhotoPath: project?.targetPhotoPath ?? '',
   };
-  const form = useForm<ProjectFields>(READERS, initial, draft?.text);
+  const form = useForm<ProjectFields>(READERS, {
+    initial,
+    isStored: project !== undefined && project.status !== 'completed',
+    restored: draft?.text,
+  });
   const editor = useEditor(form, 'targetPhotoPath', { form: 'project', recordId: projectId ?? null });
   const [failure, setFailure] = useState<string>();
 
@@ -50,7 +54,7 @@ export function ProjectEditorScreen({ navigation, route }: ScreenProps<'ProjectE
     const message = await attempt('save the project', intent);
     setFailure(message);
     if (message) return;
-    editor.tellSaved();
+    editor.tellSaved(projectId ? undefined : 'Project added');
     editor.leave();
   };
 

@@ -13,6 +13,7 @@ const PARTS = { materials: 'Materials', steps: 'Steps', photos: 'Photos', overvi
 
 export function ProjectParts({ project }: { project: Project }): ReactNode {
   const [part, setPart] = useState<keyof typeof PARTS>('materials');
+  const newStep = useState('');
   const projectId = project.id;
   const isOpen = project.status !== 'completed';
   return (
@@ -23,7 +24,7 @@ export function ProjectParts({ project }: { project: Project }): ReactNode {
       <View className="flex-1">
         {part === 'materials' &&
           (isOpen ? <Materials projectId={projectId} /> : <CostSummary projectId={projectId} />)}
-        {part === 'steps' && <Steps projectId={projectId} isOpen={isOpen} />}
+        {part === 'steps' && <Steps newStep={newStep} projectId={projectId} isOpen={isOpen} />}
         {part === 'photos' && <Timeline projectId={projectId} isOpen={isOpen} />}
         {part === 'overview' && <Overview project={project} />}
       </View>

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { AddBox } from '@/components/controls/AddBox';
 import { IconButton } from '@/components/controls/IconButton';
+import { TapShieldAfter } from '@/components/controls/TapShield';
 import { VERBATIM } from '@/components/controls/TextBox';
 import { Txt } from '@/components/controls/Txt';
 import { Page } from '@/components/layout/Page';
@@ -17,6 +19,8 @@ export function UnitsScreen({ navigation }: ScreenProps<'Units'>): ReactNode {
   const { setSettings, attemptSettings } = useWrites();
   const units = useAppSelector((state) => state.settings.units);
 
+  const draft = useState('');
+
   const add = async (unit: string): Promise<string | undefined> =>
     units.some((known) => sameUnit(known, unit))
       ? `${unit} is on the list already`
@@ -30,7 +34,7 @@ export function UnitsScreen({ navigation }: ScreenProps<'Units'>): ReactNode {
         <Txt look="prose" tone="muted">
           The item editor suggests these. Any unit can be typed, and removing one changes no item.
         </Txt>
-        <AddBox noun="unit" read={readUnit} add={add} {...VERBATIM} />
+        <AddBox draft={draft} noun="unit" read={readUnit} add={add} {...VERBATIM} />
         <View>
           {units.map((unit) => (
             <View key={unit} className="flex-row items-center border-b border-hairline">
@@ -38,6 +42,7 @@ export function UnitsScreen({ navigation }: ScreenProps<'Units'>): ReactNode {
               <IconButton label={`Remove ${unit}`} icon="x" tone="muted" onPress={() => remove(unit)} />
             </View>
           ))}
+          <TapShieldAfter value={units.length} />
         </View>
       </Scroller>
     </Page>

@@ -44,7 +44,7 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
   return (
     <View className="gap-1">
       <View className="flex-row flex-wrap items-center gap-2">
-        <View className="min-w-40 flex-[20]">
+        <View className="min-w-[176px] flex-[20]">
           <Stepper
             subject="bought quantity"
             onStep={(how) => quantity.settle() && write(AIM, adjustBought(itemId, how, ONE))}

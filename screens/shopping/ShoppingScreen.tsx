@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Figure } from '@/components/cards/Figure';
 import { TotalFigure } from '@/components/cards/TotalFigure';
 import { MainAction } from '@/components/controls/MainAction';
+import { TapShieldAfter } from '@/components/controls/TapShield';
 import { Toggle } from '@/components/controls/Toggle';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { CATEGORY_NAMES, countOf } from '@/components/feedback/names';
@@ -17,6 +18,7 @@ import {
   selectIncludePlanning,
   selectLineCountWithPlanning,
   selectLines,
+  selectStranded,
 } from '@/redux/selectors/shopping';
 import type { ListProps } from '../routes';
 import { KeepAwake } from './KeepAwake';
@@ -30,6 +32,7 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
   const includePlanning = useAppSelector(selectIncludePlanning);
   const lines = useAppSelector(selectLines);
   const estimate = useAppSelector(selectEstimate);
+  const hasNotice = useAppSelector((state) => selectStranded(state).length > 0);
   const rows = useMemo(() => underHeadings(lines, (line) => CATEGORY_NAMES[line.item.category]), [lines]);
   const ticked = lines.filter((line) => line.tick).length;
 
@@ -54,11 +57,12 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
           <TotalFigure label="Estimated" total={estimate} align="right" />
         </View>
       )}
+      <StrandedNotice />
       <RowList
         rows={rows}
         keyOf={(line) => line.item.id}
         renderRow={renderRow}
-        header={<StrandedNotice />}
+
         empty={<NothingToBuy />}
       />
       {lines.length > 0 && (
@@ -69,6 +73,7 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
           onPress={() => restock('listed')}
         />
       )}
+      <TapShieldAfter value={hasNotice} />
     </Page>
   );
 }

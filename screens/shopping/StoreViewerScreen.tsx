@@ -13,6 +13,7 @@ import type { SlideContent } from '@/components/photos/Slide';
 import { ZoomStage } from '@/components/photos/ZoomStage';
 import { useBackKey } from '@/components/sheets/useBackKey';
 import { editItem } from '@/domain/inventory/items';
+import type { PhotoPath } from '@/domain/records';
 import type { ShoppingLine } from '@/domain/shopping/list';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { usePhotoIntake } from '@/hooks/usePhotoIntake';
@@ -44,10 +45,11 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
   const isShort = useIsShort();
   const isBesideList = useIsWide() && !isShort;
 
-  const intake = usePhotoIntake(async (photoPath) => {
+  const attach = async (photoPath: PhotoPath): Promise<void> => {
     await write('save the photo', editItem(itemId, { photoPath }));
     await dispatch(releasePhotos([photoPath]));
-  });
+  };
+  const intake = usePhotoIntake(attach, { outlivesScreen: true });
 
   useBackKey(useIsFocused() ? navigation.goBack : undefined);
 

@@ -10,8 +10,6 @@ import { useWrites } from '@/hooks/useWrites';
 import { selectStranded } from '@/redux/selectors/shopping';
 import { useRestock } from './useRestock';
 
-const MOST_NAMED = 10;
-
 /** A tick is a purchase, so one whose line has left the list is offered here and not dropped. */
 export function StrandedNotice(): ReactNode {
   const numbers = useNumberText();
@@ -21,10 +19,8 @@ export function StrandedNotice(): ReactNode {
   if (stranded.length === 0) return null;
 
   return (
-    <View className="py-2">
-      <Notice
-        message={`Ticked as bought, but no longer on the list: ${quantitiesText(stranded, numbers, MOST_NAMED)}.`}
-      >
+    <View className="px-gutter py-2">
+      <Notice message={`Ticked as bought, but no longer on the list: ${quantitiesText(stranded, numbers)}.`}>
         <Button label="Dismiss" onPress={() => write('dismiss the ticks', dismissStranded())} />
         <Button label="Add to inventory" kind="solid" onPress={() => restock('stranded')} />
       </Notice>

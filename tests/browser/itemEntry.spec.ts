@@ -51,7 +51,7 @@ test('an item entered twice is added to the first, or kept beside it', async ({ 
   await app.seed({ items: [SCREWS] });
   await startItem(app, { name: 'screw', size: '4 × 40', quantity: '2', unit: 'box' });
   await app.press('Save');
-  await expect(question).toContainText('There is 3 box in stock');
+  await expect(question).toContainText('You have 3 box in stock');
   await app.press('Cancel');
   await expectFields(app, { Size: '4 × 40', Quantity: '2' });
   await app.press('Save');

@@ -78,3 +78,29 @@ test('a list keeps its place across a rotation', async ({ app }) => {
   await expect(invitation).toBeVisible();
   await expect(row).toBeInViewport();
 });
+
+test('an open editor follows a restock in the fields that were not touched', async ({ app }) => {
+  await editBoard(app);
+  await app.openTab('Shopping');
+  await app.checkbox(`Bought ${BOARD}`).click();
+  await app.press('Add bought to inventory');
+  await app.openTab('Inventory');
+
+  await expect(app.field('Quantity')).toHaveValue('5');
+  await expect(app.field('Notes')).toHaveValue('Behind the door');
+});
+
+test('an open completion says so when its project is completed from another tab', async ({ app }) => {
+  await startInProject(app, SHELF);
+  await app.press('Complete');
+  await app.openTab('Inventory');
+  await app.card(BOARD).click();
+  await app.card('Shelf').click();
+  await app.press('Complete');
+  await app.press('Confirm');
+  await expect(app.button('Reopen')).toBeVisible();
+  await app.openTab('Projects');
+
+  await expect(app.text('This project has been completed')).toBeVisible();
+  await expect(app.button('Confirm')).toBeHidden();
+});

@@ -133,6 +133,14 @@ describe('a purchase is neither lost nor counted twice', () => {
     expect(app.ticked).toEqual({});
   });
 
+  it('when the stock is raised by hand while its Planning project is hidden', async () => {
+    const app = await startTicked();
+    await app.includePlanning(false);
+    await app.do(adjustStock('item', 'add', '3'));
+
+    expect([app.stock(), app.ticked]).toEqual(['5', {}]);
+  });
+
   describe.each<[string, (app: TestApp) => Promise<unknown>]>([
     ['a smaller need', (app) => app.do(setRequired('project/item', '2'))],
     ['a deleted project', (app) => app.do(deleteProject('project'))],

@@ -18,8 +18,9 @@ import type { Id } from '@/domain/records';
 import { useAppDispatch, useAppSelector } from '@/hooks/store';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useWrites } from '@/hooks/useWrites';
-import { selectMaterials } from '@/redux/selectors/projects';
+import { selectMaterials, selectProject } from '@/redux/selectors/projects';
 import { perform } from '@/redux/writes';
+import { GoneScreen } from '../../GoneScreen';
 import type { ScreenProps } from '../../routes';
 import { settleTools } from './settleTools';
 import { UsageRow } from './UsageRow';
@@ -33,7 +34,9 @@ export function CompletionScreen({ navigation, route }: ScreenProps<'Completion'
   const ticks = useAppSelector((state) => state.records.ticks);
   const [typed, setTyped] = useState<Readonly<Record<Id, string>>>({});
   const [failure, setFailure] = useState<string>();
-  const guard = useLeaveGuard(Object.keys(typed).length > 0);
+  const status = useAppSelector((state) => selectProject(state, projectId)?.status);
+  const isOpen = status === 'planning' || status === 'active';
+  const guard = useLeaveGuard(isOpen && Object.keys(typed).length > 0);
 
   const textOf = ({ requirement }: Material): string =>
     typed[requirement.id] ?? numbers.editable(requirement.requiredQty);
@@ -41,6 +44,8 @@ export function CompletionScreen({ navigation, route }: ScreenProps<'Completion'
     setTyped((before) => ({ ...before, [requirementId]: text }));
     setFailure(undefined);
   }, []);
+
+  if (!isOpen) return <GoneScreen noun="project" fate={status ?? 'deleted'} onBack={navigation.goBack} />;
 
   const unread: string[] = [];
   const usages = materials.flatMap((material) => {

@@ -27,6 +27,7 @@ export function CaptionSheet({ photo, close }: { photo: ProgressPhoto; close: Cl
       label="Caption"
       autoFocus={false}
       initial={photo.caption ?? ''}
+      holdsWork={(caption) => caption !== (photo.caption ?? '')}
       read={readCaption}
       save={(caption) => attempt('save the caption', editCaption(photo.id, caption))}
       close={close}

@@ -32,6 +32,7 @@ export function NewPhotoSheet({ projectId, close }: { projectId: Id; close: Clos
         label="Caption"
         autoFocus={false}
         isWaiting={intake.isBusy}
+        holdsWork={(caption) => intake.isBusy || path !== null || caption !== ''}
         read={readCaption}
         save={save}
         close={close}

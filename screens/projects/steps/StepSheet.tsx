@@ -27,6 +27,7 @@ export function StepSheet({ step, close }: { step: Step; close: Close<true> }): 
       multiline
       autoFocus={false}
       initial={step.text}
+      holdsWork={(text) => text !== step.text}
       read={readStep}
       save={(text) => attempt('save the step', editStep(step.id, text))}
       close={close}

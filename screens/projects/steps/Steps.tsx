@@ -1,11 +1,13 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 import { GUTTER, TOUCH_TARGET } from '@/assets/theme/tokens';
 import { StepProgress } from '@/components/cards/StepBar';
 import { AddBox } from '@/components/controls/AddBox';
+import type { TextState } from '@/components/controls/AddBox';
 import { KEYBOARD_HABITS, KEYBOARD_SCROLLS } from '@/components/layout/keyboardHabits';
 import { LIST_PADDING } from '@/components/layout/RowList';
 import { useIsShort } from '@/components/layout/SplitView';
@@ -21,11 +23,26 @@ import { StepRow } from './StepRow';
 const HANDLE_COLUMN = { right: 0, width: GUTTER + TOUCH_TARGET };
 const FILL = { flex: 1 };
 
-export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean }): ReactNode {
+interface Props {
+  projectId: Id;
+  isOpen: boolean;
+  newStep: TextState;
+}
+
+export function Steps({ projectId, isOpen, newStep }: Props): ReactNode {
   const { write, attempt } = useWrites();
   const steps = useAppSelector((state) => selectSteps(state, projectId));
   // The order as dropped, shown until the commit, or the step would jump back for a moment.
   const [dropped, setDropped] = useState<Step[]>();
+
+  // A new step is shown by following the list's end, until the user takes over.
+  const list = useRef<FlatList<Step>>(null);
+  const followsEnd = useRef(false);
+  const add = (text: string): Promise<string | undefined> => {
+    followsEnd.current = true;
+    list.current?.scrollToEnd({ animated: false });
+    return attempt('add the step', addStep(projectId, text));
+  };
 
   const drop = async ({ from, to, data }: DragEndParams<Step>): Promise<void> => {
     const step = data[to];
@@ -49,16 +66,13 @@ export function Steps({ projectId, isOpen }: { projectId: Id; isOpen: boolean })
     <>
       <View className="gap-3 px-gutter py-2">
         {!isShort && progress}
-        {isOpen && (
-          <AddBox
-            noun="step"
-            read={readStep}
-            add={(text) => attempt('add the step', addStep(projectId, text))}
-          />
-        )}
+        {isOpen && <AddBox noun="step" draft={newStep} read={readStep} add={add} />}
       </View>
       <DraggableFlatList
+        ref={list}
         data={dropped ?? steps}
+        onContentSizeChange={() => followsEnd.current && list.current?.scrollToEnd({ animated: false })}
+        onTouchStart={() => (followsEnd.current = false)}
         keyExtractor={(step) => step.id}
         renderItem={renderItem}
         onDragEnd={drop}

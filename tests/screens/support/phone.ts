@@ -3,7 +3,7 @@ import { impactAsync } from 'expo-haptics';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import ExpoKeepAwake from 'expo-keep-awake/ExpoKeepAwake';
 import { DeviceEventEmitter, Dimensions, TextInput } from 'react-native';
-import { SLIDE_MS } from '@/components/sheets/layers';
+import { DOUBLE_TAP_MS } from '@/components/controls/TapShield';
 import { Camera, takePictureAsync } from './expoCamera';
 
 export const UPRIGHT = { width: 390, height: 844 };
@@ -16,7 +16,7 @@ export const picker = jest.mocked(launchImageLibraryAsync);
 const wakeLocks = new Set<string>();
 
 /** Lets writes finish and sheets slide away. The clock is a fake one, so nothing really waits. */
-export async function settle(milliseconds = SLIDE_MS) {
+export async function settle(milliseconds = DOUBLE_TAP_MS) {
   await act(() => jest.advanceTimersByTimeAsync(0));
   await act(() => jest.advanceTimersByTimeAsync(milliseconds));
 }

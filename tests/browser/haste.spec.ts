@@ -1,0 +1,143 @@
+import type { Locator } from '@playwright/test';
+import { fillItem, openList, takePhoto } from './support/actions';
+import { expect, test } from './support/app';
+import { expectStock, scrollTo, sheetButton, startInProject, startShopping } from './support/places';
+import { centreOf } from './support/touch';
+import { BOARD, numbered, PAINT, SHELF, shelfOfBolts } from './support/workshops';
+import { aProject, aStep } from '../support/rows';
+
+/** Two taps on one spot, the second as soon as the first has changed what is there. */
+async function tapTwice(target: Locator) {
+  await target.click({ trial: true });
+  const { x, y } = await centreOf(target);
+  const page = target.page();
+  // The shield's timer must not run out between the taps, however busy the machine is.
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    const held: (() => void)[] = [];
+    Object.assign(window, {
+      setTimeout: (run: () => void, ms: number) => (ms === 300 ? -held.push(run) : setTimeout(run, ms)),
+      releaseTimers() {
+        Object.assign(window, { setTimeout });
+        held.forEach((run) => run());
+      },
+    });
+  });
+  await page.mouse.click(x, y);
+  await expect(target).toBeHidden();
+  await page.mouse.click(x, y);
+  await page.evaluate('releaseTimers()');
+}
+
+test.describe('a double tap acts once', () => {
+  test('on Use photo, which lies over the viewer’s tick', async ({ app }) => {
+    await startShopping(app, SHELF);
+    await app.press(`View photo of ${PAINT}`);
+    await app.press('Take photo');
+    await app.press('Shutter');
+    await tapTwice(app.button('Use photo'));
+
+    await expect(app.role('img', PAINT)).toBeVisible();
+    await expect(app.checkbox('Bought')).not.toBeChecked();
+  });
+
+  test('on Start, whose place Back to Planning takes', async ({ app }) => {
+    await startInProject(app, { projects: [aProject({ status: 'planning' })] });
+    await tapTwice(app.button('Start'));
+
+    await openList(app, 'Projects');
+    await expect(app.card('Shelf, Active')).toBeVisible();
+  });
+
+  test('on removing a unit, whose place the next one takes', async ({ app }) => {
+    await app.openTab('Settings');
+    await app.card('Units').click();
+    await tapTwice(app.button('Remove pcs'));
+
+    await app.press('Back');
+    await expect(app.button('Units, 9')).toBeVisible();
+  });
+});
+
+test('a photo taken in the viewer is kept although the viewer is closed at once', async ({ app }) => {
+  await startShopping(app, SHELF);
+  await app.press(`View photo of ${PAINT}`);
+  // Preparing the photo waits here until the viewer has gone.
+  await app.page.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const released = new Promise((release) => Object.assign(window, { release }));
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      void released.then(() => toBlob.apply(this, args));
+    };
+  });
+  await takePhoto(app);
+  await expect(app.role('progressbar', 'Preparing the photo')).toBeVisible();
+  await app.press('Close');
+  await app.page.evaluate('release()');
+
+  await expect(app.button(`View photo of ${PAINT}`).getByTestId('photo')).toBeVisible();
+});
+
+test('a tap beside a sheet closes it, but asks first when it holds a caption', async ({ app }) => {
+  const tapBeside = async () => {
+    await sheetButton(app, 'Save').click({ trial: true });
+    await app.page.mouse.click(200, 100);
+  };
+  await startInProject(app, SHELF, 'Photos');
+  await app.press('Add photo');
+  await tapBeside();
+  await expect(app.field('Caption')).toBeHidden();
+
+  await app.press('Add photo');
+  await app.field('Caption').fill('Frame is up');
+  await tapBeside();
+  await expect(app.role('dialog', 'Discard your changes?')).toBeVisible();
+  await app.press('Cancel');
+  await expect(app.field('Caption')).toHaveValue('Frame is up');
+
+  await app.page.keyboard.press('Escape');
+  await app.press('Discard');
+  await expect(app.text('No photos yet')).toBeVisible();
+  await expect(app.role('dialog')).toBeHidden();
+});
+
+test('a half-typed step survives a look at the materials, and comes into sight when added', async ({
+  app,
+}) => {
+  const steps = numbered(30, (position) => aStep({ id: `${position}`, position, text: `Step ${position}` }));
+  await startInProject(app, { ...SHELF, steps }, 'Steps');
+  await app.field('New step').fill('Oil it');
+  await app.openTab('Materials');
+  await app.openTab('Steps');
+  await app.press('Add step');
+
+  await expect(app.checkbox('Oil it')).toBeInViewport();
+});
+
+test('the notice about a tick that left the list is in sight wherever the list is', async ({ app }) => {
+  const bolts = shelfOfBolts(20);
+  const idea = aProject({ id: 'idea', title: 'Idea', status: 'planning' });
+  const requirements = bolts.requirements.map((row) =>
+    row.itemId === 'bolt-15' ? { ...row, projectId: idea.id } : row,
+  );
+  await startShopping(app, { ...bolts, projects: [...bolts.projects, idea], requirements });
+  await scrollTo(app.checkbox('Bought Bolt M15'), app.checkbox(/^Bought/));
+  await app.checkbox('Bought Bolt M15').click();
+  await app.role('switch').click();
+
+  await expect(app.button('Add to inventory')).toBeInViewport();
+});
+
+test('a new material that is on the shelf already offers the existing item', async ({ app }) => {
+  await startInProject(app, { items: SHELF.items, projects: SHELF.projects });
+  await app.press('Add material');
+  await app.press('New item');
+  await fillItem(app, { name: 'Pine board 1x4', size: '910 mm' });
+  await app.press('Save');
+  await app.press('Use existing');
+  await app.field('Required quantity').fill('5');
+  await sheetButton(app, 'Save').click();
+
+  await expect(app.card(`${BOARD}, required 5 pcs, in stock 2 pcs`)).toBeVisible();
+  await expectStock(app, BOARD, '2 pcs');
+});
