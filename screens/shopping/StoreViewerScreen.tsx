@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -22,7 +22,7 @@ import { releasePhotos } from '@/redux/photos';
 import { selectLines } from '@/redux/selectors/shopping';
 import type { ScreenProps } from '../routes';
 import { KeepAwake } from './KeepAwake';
-import { ViewerPanel } from './ViewerPanel';
+import { BlankPanel, ViewerPanel } from './ViewerPanel';
 
 function slideOf({ item }: ShoppingLine): SlideContent {
   return {
@@ -42,6 +42,8 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
   const index = lines.findIndex(({ item }) => item.id === itemId);
   const line = lines[index];
   const [showsPanel, setShowsPanel] = useState(true);
+  // The photo is painted before the panel is built.
+  const isFirstFrame = useDeferredValue(false, true);
   const isShort = useIsShort();
   const isBesideList = useIsWide() && !isShort;
 
@@ -95,7 +97,12 @@ export function StoreViewerScreen({ navigation, route }: ScreenProps<'StoreViewe
           onClose={navigation.goBack}
           onTap={() => setShowsPanel((shows) => !shows)}
         />
-        {showsPanel && <ViewerPanel key={itemId} line={line} isAtSide={isShort} />}
+        {showsPanel &&
+          (isFirstFrame ? (
+            <BlankPanel isAtSide={isShort} />
+          ) : (
+            <ViewerPanel key={itemId} line={line} isAtSide={isShort} />
+          ))}
       </KeyboardAvoidingView>
     </DarkPage>
   );

@@ -13,6 +13,13 @@ import type { ShoppingLine } from '@/domain/shopping/list';
 import { BoughtControls } from './BoughtControls';
 import { useLiveField } from './useLiveField';
 
+const AT_SIDE = 'w-[340px] max-w-[60%]';
+
+/** About the room that the panel will take. */
+export function BlankPanel({ isAtSide }: { isAtSide: boolean }): ReactNode {
+  return <View className={`rounded-card bg-panel ${isAtSide ? AT_SIDE : 'h-[256px]'}`} />;
+}
+
 /** The facts scroll if they must, and the controls stay under the thumb. */
 export function ViewerPanel({ line, isAtSide }: { line: ShoppingLine; isAtSide: boolean }): ReactNode {
   const numbers = useNumberText();
@@ -25,9 +32,7 @@ export function ViewerPanel({ line, isAtSide }: { line: ShoppingLine; isAtSide: 
   });
 
   return (
-    <View
-      className={`gap-2 rounded-card bg-panel px-gutter py-4 ${isAtSide ? 'w-[340px] max-w-[60%]' : 'max-h-[65%]'}`}
-    >
+    <View className={`gap-2 rounded-card bg-panel px-gutter py-4 ${isAtSide ? AT_SIDE : 'max-h-[65%]'}`}>
       <ScrollView {...KEYBOARD_SCROLLS}>
         <Txt look={item.size === null ? 'display' : 'name'}>{item.name}</Txt>
         {item.size !== null && <Txt look="display">{item.size}</Txt>}
