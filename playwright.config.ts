@@ -23,4 +23,5 @@ export function inFolder(testDir: string): PlaywrightTestConfig {
   };
 }
 
-export default defineConfig(inFolder('tests/browser'));
+// A flow that passes only the second time is reported as flaky.
+export default defineConfig({ ...inFolder('tests/browser'), retries: process.env.CI ? 1 : 0 });

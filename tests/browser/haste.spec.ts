@@ -112,6 +112,13 @@ test('a half-typed step survives a look at the materials, and comes into sight w
   await app.press('Add step');
 
   await expect(app.checkbox('Oil it')).toBeInViewport();
+
+  await app.checkbox('Oil it').hover();
+  await app.page.mouse.wheel(0, -5000);
+  await app.press('Edit step Step 1');
+  await sheetButton(app, 'Delete').click();
+  await expect(app.checkbox('Step 1')).toBeHidden();
+  await expect(app.checkbox('Step 2')).toBeInViewport();
 });
 
 test('the notice about a tick that left the list is in sight wherever the list is', async ({ app }) => {

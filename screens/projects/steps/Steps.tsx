@@ -1,9 +1,8 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 import type { DragEndParams, RenderItemParams } from 'react-native-draggable-flatlist';
-import type { FlatList } from 'react-native-gesture-handler';
 import { GUTTER, TOUCH_TARGET } from '@/assets/theme/tokens';
 import { StepProgress } from '@/components/cards/StepBar';
 import { AddBox } from '@/components/controls/AddBox';
@@ -18,6 +17,7 @@ import { useAppSelector } from '@/hooks/store';
 import { useWrites } from '@/hooks/useWrites';
 import { selectSteps } from '@/redux/selectors/projects';
 import { StepRow } from './StepRow';
+import { useRevealRow } from './useRevealRow';
 
 // Dragging starts in the column of handles only, so the rest of the list scrolls as usual.
 const HANDLE_COLUMN = { right: 0, width: GUTTER + TOUCH_TARGET };
@@ -35,13 +35,12 @@ export function Steps({ projectId, isOpen, newStep }: Props): ReactNode {
   // The order as dropped, shown until the commit, or the step would jump back for a moment.
   const [dropped, setDropped] = useState<Step[]>();
 
-  // A new step is shown by following the list's end, until the user takes over.
-  const list = useRef<FlatList<Step>>(null);
-  const followsEnd = useRef(false);
-  const add = (text: string): Promise<string | undefined> => {
-    followsEnd.current = true;
-    list.current?.scrollToEnd({ animated: false });
-    return attempt('add the step', addStep(projectId, text));
+  const { reveal, listProps } = useRevealRow<Step>();
+  const add = async (text: string): Promise<string | undefined> => {
+    reveal(steps.length);
+    const failure = await attempt('add the step', addStep(projectId, text));
+    if (failure) reveal(undefined);
+    return failure;
   };
 
   const drop = async ({ from, to, data }: DragEndParams<Step>): Promise<void> => {
@@ -69,10 +68,9 @@ export function Steps({ projectId, isOpen, newStep }: Props): ReactNode {
         {isOpen && <AddBox noun="step" draft={newStep} read={readStep} add={add} />}
       </View>
       <DraggableFlatList
-        ref={list}
+        {...listProps}
         data={dropped ?? steps}
-        onContentSizeChange={() => followsEnd.current && list.current?.scrollToEnd({ animated: false })}
-        onTouchStart={() => (followsEnd.current = false)}
+
         keyExtractor={(step) => step.id}
         renderItem={renderItem}
         onDragEnd={drop}
