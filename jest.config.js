@@ -18,7 +18,7 @@ function phone(platform) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/tests/screens/*.test.ts'],
+    testMatch: ['<rootDir>/tests/screens/*.test.{ts,tsx}'],
     testPathIgnorePatterns: [`\\.${other}\\.test\\.ts$`],
     resolver: 'react-native-reanimated/jest/resolver',
     // As in Metro, React Compiler gets the app's own code only.

@@ -32,7 +32,9 @@ export class App {
       'console',
       (message) => message.type() === 'error' && this.complaints.push(message.text()),
     );
-    this.context.on('weberror', (error) => this.complaints.push(String(error.error())));
+    this.context.on('weberror', (error) =>
+      this.complaints.push(error.error().stack ?? String(error.error())),
+    );
     this.context.on('request', (request) => {
       const url = request.url();
       if (!url.startsWith(SITE_URL) && !/^(blob|data):/.test(url)) this.complaints.push(`Request to ${url}`);
