@@ -1,12 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import type { InitialState } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { usePalette } from '@/components/layout/palette';
-import type { Draft } from '@/domain/draft';
 import { useAppStore } from '@/hooks/store';
 import { draftTaken } from '@/redux/slices/session';
+import { backInForm } from './backInForm';
 import { TabBar } from './TabBar';
 import { TabStack } from './TabStack';
 import { TABS } from './tabTable';
@@ -19,7 +18,7 @@ export function Tabs(): ReactNode {
   const store = useAppStore();
   const [initialState] = useState(() => {
     const { session } = store.getState();
-    return session.phase === 'ready' && session.draft ? backInEditor(session.draft) : undefined;
+    return session.phase === 'ready' && session.draft ? backInForm(session.draft) : undefined;
   });
   // The store outlives the screens, for instance when Android changes the text size.
   useEffect(() => void store.dispatch(draftTaken()), [store]);
@@ -42,14 +41,4 @@ export function Tabs(): ReactNode {
       </Navigator>
     </NavigationContainer>
   );
-}
-
-/** The app was killed on a trip from an editor, so it starts there. */
-function backInEditor(draft: Draft): InitialState {
-  const id = draft.recordId ?? undefined;
-  const [tab, editor] =
-    draft.form === 'item'
-      ? ['Inventory', { name: 'ItemEditor', params: { itemId: id, draft } }]
-      : ['Projects', { name: 'ProjectEditor', params: { projectId: id, draft } }];
-  return { routes: [{ name: tab, state: { index: 1, routes: [{ name: 'List' }, editor] } }] };
 }

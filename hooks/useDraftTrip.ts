@@ -6,12 +6,14 @@ import { useOnReturn } from './useOnReturn';
 
 /** A visit to the system's picker or settings, during which the system may kill the app. */
 export interface Trip {
+  /** The app was killed on the last one, and the form has come back from its draft. */
+  wasCutShort: boolean;
   begin: () => Promise<unknown>;
   end: () => void;
 }
 
 /** Keeps the draft for the length of a trip and no longer. */
-export function useDraftTrip(draft: Draft, edits: object): Trip {
+export function useDraftTrip(draft: Draft, edits: unknown, wasCutShort: boolean): Trip {
   const dispatch = useAppDispatch();
   const isAway = useRef(false);
 
@@ -25,6 +27,7 @@ export function useDraftTrip(draft: Draft, edits: object): Trip {
   useEffect(() => end, [end, edits]);
 
   return {
+    wasCutShort,
     begin() {
       isAway.current = true;
       return dispatch(keepDraft(draft));

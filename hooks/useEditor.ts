@@ -26,7 +26,7 @@ export function useEditor<Fields extends object>(
 ): Editor<Fields> {
   const photoPath = form.text[photoName] || null;
   useHeldPhoto(photoPath);
-  const trip = useDraftTrip({ ...subject, text: form.text, photoPath }, form.edits);
+  const trip = useDraftTrip({ ...subject, text: form.text, photoPath }, form.edits, form.isRestored);
   const intake = usePhotoIntake((path) => form.set(photoName, path), { trip });
   const guard = useLeaveGuard(form.isChanged || intake.isBusy);
 

@@ -19,6 +19,8 @@ export interface Form<Fields> {
   /** What was typed over the untouched text. It is a new object only after typing. */
   readonly edits: Partial<Typed<Fields>>;
   readonly isChanged: boolean;
+  /** It started from a draft. */
+  readonly isRestored: boolean;
   set: (name: keyof Fields, text: string) => void;
   /** A field's props. With `next`, its keyboard has a Next key that leads there. */
   field: (name: keyof Fields, next?: keyof Fields) => BoundField;
@@ -60,6 +62,7 @@ export function useForm<Fields extends object>(
     text,
     edits,
     isChanged: changed.length > 0,
+    isRestored: restored !== undefined,
     set,
     focus,
     field: (name, next) => ({

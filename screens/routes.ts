@@ -16,7 +16,8 @@ export type StackRoutes = {
     forProjectId?: Id;
     draft?: Draft;
   };
-  ProjectDetail: { projectId: Id };
+  /** The draft is that of a progress photo. */
+  ProjectDetail: { projectId: Id; draft?: Draft };
   ProjectEditor: { projectId?: Id; draft?: Draft };
   MaterialPicker: { projectId: Id };
   Completion: { projectId: Id };

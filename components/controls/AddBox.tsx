@@ -24,7 +24,6 @@ interface Props extends Omit<TextBoxProps, 'label'> {
 /** Adds lines to a list, one after another, without closing the keyboard. */
 export function AddBox({ noun, draft: [text, setText], read, add, ...box }: Props): ReactNode {
   const numbers = useNumberText();
-
   const [error, setError] = useState<string>();
 
   // The box empties at once, so that the next line can be typed while this one is saved.

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-
 import { Chip } from './Chip';
 import { ChipStrip } from './ChipStrip';
 
@@ -35,7 +34,6 @@ export function Choice<Option extends string>({
       key={option}
       label={options[option]}
       filled={option === value}
-
       onPress={() => onChange(option)}
       {...chip(option === value)}
     />

@@ -18,7 +18,6 @@ export function SearchBox({ value, onChange }: Props): ReactNode {
         enterKeyHint="search"
         value={value}
         onChangeText={onChange}
-
         className="border border-hairline bg-panel pl-10 pr-touch focus:border-ink web:outline-none"
         {...VERBATIM}
       />

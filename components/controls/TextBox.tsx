@@ -26,7 +26,6 @@ export function TextBox({ label, className = '', ref, ...input }: TextBoxProps):
       autoComplete="off"
       // Without it, the iPhone's number pad has no key that closes it.
       enterKeyHint={input.multiline ? undefined : 'done'}
-
       placeholderTextColor={usePalette().muted}
       className={`min-h-touch min-w-touch rounded-field web:scroll-mb-20 font-medium text-[16px] text-ink ${className}`}
       {...platformInput(input)}

@@ -38,6 +38,7 @@ export function Entry<T>(props: Props<T>): ReactNode {
     isWaiting,
     holdsWork,
     hint,
+    onChangeText,
     children,
     ...field
   } = props;
@@ -65,6 +66,7 @@ export function Entry<T>(props: Props<T>): ReactNode {
         onChangeText={(typed) => {
           setText(typed);
           setError(undefined);
+          onChangeText?.(typed);
         }}
         onSubmitEditing={submit}
         submitBehavior="submit"

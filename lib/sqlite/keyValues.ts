@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { DRAFT_FORMS } from '@/domain/draft';
 import type { Draft } from '@/domain/draft';
 import { DEFAULT_SETTINGS, ITEM_ORDERS } from '@/domain/settings';
 import type { Settings } from '@/domain/settings';
@@ -24,7 +25,7 @@ const SettingsSchema = v.object({
 });
 
 const DraftSchema = v.object({
-  form: v.picklist(['item', 'project']),
+  form: v.picklist(DRAFT_FORMS),
   recordId: v.nullable(v.string()),
   text: v.record(v.string(), v.string()),
   photoPath: v.nullable(v.string()),

@@ -25,7 +25,10 @@ export function ItemEditorScreen({ navigation, route: { params } }: ScreenProps<
   const dispatch = useAppDispatch();
   const { messageOf } = useWrites();
   const form = useItemForm(params);
-  const editor = useEditor(form, 'photoPath', { form: 'item', recordId: itemId ?? null });
+  const editor = useEditor(form, 'photoPath', {
+    form: forProjectId ? 'material' : 'item',
+    recordId: forProjectId ?? itemId ?? null,
+  });
   const saveNewItem = useSaveNewItem();
   const [failure, setFailure] = useState<string>();
 

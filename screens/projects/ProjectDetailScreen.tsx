@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/cards/Pill';
@@ -14,15 +15,23 @@ import { selectProject } from '@/redux/selectors/projects';
 import { GoneScreen } from '../GoneScreen';
 import type { ScreenProps } from '../routes';
 import { useReopen } from './completion/useReopen';
+import { askForPhoto } from './photos/askForPhoto';
 import { ProjectParts } from './ProjectParts';
 import { useDeleteProject } from './useDeleteProject';
 
 export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectDetail'>): ReactNode {
-  const { projectId } = route.params;
+  const { projectId, draft } = route.params;
   const { write } = useWrites();
   const project = useAppSelector((state) => selectProject(state, projectId));
   const deleteProject = useDeleteProject(navigation.goBack);
   const reopen = useReopen();
+
+  useEffect(() => {
+    if (!draft) return;
+    navigation.setParams({ draft: undefined });
+    void askForPhoto(projectId, draft);
+  }, [draft, navigation, projectId]);
+
   if (!project) return <GoneScreen noun="project" onBack={navigation.goBack} />;
 
   const isOpen = project.status !== 'completed';
@@ -58,7 +67,7 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
         <TapShieldAfter value={project.status} />
       </View>
       {/* Completing starts the parts anew, on the cost summary. */}
-      <ProjectParts key={project.completedAt} project={project} />
+      <ProjectParts key={project.completedAt} project={project} firstPart={draft ? 'photos' : 'materials'} />
     </Page>
   );
 }

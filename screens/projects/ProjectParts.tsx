@@ -11,8 +11,10 @@ import { Steps } from './steps/Steps';
 
 const PARTS = { materials: 'Materials', steps: 'Steps', photos: 'Photos', overview: 'Overview' };
 
-export function ProjectParts({ project }: { project: Project }): ReactNode {
-  const [part, setPart] = useState<keyof typeof PARTS>('materials');
+type Part = keyof typeof PARTS;
+
+export function ProjectParts({ project, firstPart }: { project: Project; firstPart: Part }): ReactNode {
+  const [part, setPart] = useState(firstPart);
   const newStep = useState('');
   const projectId = project.id;
   const isOpen = project.status !== 'completed';

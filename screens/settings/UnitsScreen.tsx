@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
 import { useState } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AddBox } from '@/components/controls/AddBox';
 import { IconButton } from '@/components/controls/IconButton';
@@ -8,17 +8,16 @@ import { VERBATIM } from '@/components/controls/TextBox';
 import { Txt } from '@/components/controls/Txt';
 import { Page } from '@/components/layout/Page';
 import { Scroller } from '@/components/layout/Scroller';
+import { withUnit } from '@/domain/inventory/units';
 import { sameUnit } from '@/domain/sizes/identity';
 import { readUnit } from '@/domain/text';
 import { useAppSelector } from '@/hooks/store';
 import { useWrites } from '@/hooks/useWrites';
-import { withUnit } from '@/domain/inventory/units';
 import type { ScreenProps } from '../routes';
 
 export function UnitsScreen({ navigation }: ScreenProps<'Units'>): ReactNode {
   const { setSettings, attemptSettings } = useWrites();
   const units = useAppSelector((state) => state.settings.units);
-
   const draft = useState('');
 
   const add = async (unit: string): Promise<string | undefined> =>

@@ -58,13 +58,7 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
         </View>
       )}
       <StrandedNotice />
-      <RowList
-        rows={rows}
-        keyOf={(line) => line.item.id}
-        renderRow={renderRow}
-
-        empty={<NothingToBuy />}
-      />
+      <RowList rows={rows} keyOf={(line) => line.item.id} renderRow={renderRow} empty={<NothingToBuy />} />
       {lines.length > 0 && (
         <MainAction
           label="Add bought to inventory"

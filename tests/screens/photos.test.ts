@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { launch } from './support/app';
 import { takePictureAsync } from './support/expoCamera';
-import { allowCamera, leaveAndReturn, picker } from './support/phone';
+import { allowCamera, leaveAndReturn, pendingPick, picker } from './support/phone';
 import {
   box,
   button,
@@ -192,6 +192,58 @@ describe('when the system kills the app', () => {
     await tap('Save');
     expect(await app.stored('items')).toMatchObject([{ name: 'Hinge', photoPath: 'photo-1.jpg' }]);
     expect(await app.photos.list()).toEqual(['photo-1.jpg']);
+  });
+
+  test('in the picker, what was picked meanwhile is taken, once the caches have been emptied', async () => {
+    const app = await startNewItem();
+    stayInPicker();
+    await tap('Choose photo');
+
+    const events: string[] = [];
+    jest.spyOn(app.photos, 'clearCaches').mockImplementation(async () => {
+      await new Promise((resolve) => setTimeout(resolve, 100));
+      events.push('emptied');
+    });
+    pendingPick.mockImplementationOnce(async () => {
+      events.push('copied');
+      return { canceled: false, assets: [{ uri: 'file:///kept.jpg', width: 4, height: 3 }] };
+    });
+    await app.restart();
+
+    await tap('Save');
+    expect(events).toEqual(['emptied', 'copied']);
+    expect(await app.stored('items')).toMatchObject([{ name: 'Hinge', photoPath: 'photo-1.jpg' }]);
+  });
+
+  test('in the picker, a new material is still for its project', async () => {
+    const app = await launch({ projects: [shelf] });
+    await openProject();
+    await tap('Add material', 'New item');
+    await fill({ Name: 'Hinge' });
+    stayInPicker();
+    await tap('Choose photo');
+    await app.restart();
+
+    await tap('Save');
+    await fill({ 'Required quantity': '4' });
+    await tap('Save');
+    expect(button(/^Hinge, required 4 pcs, in stock 0 pcs/)).toBeOnTheScreen();
+  });
+
+  test('in the settings, a progress photo comes back with its caption, over its timeline', async () => {
+    const app = await launch({ projects: [shelf] });
+    await openProject('Photos');
+    await tap('Add photo', 'Choose photo');
+    await fill({ Caption: 'First coat' });
+    await goToSettings();
+    await app.restart();
+
+    await tap('Save');
+    expect(button(/^View photo: First coat/)).toBeOnTheScreen();
+    expect(shownPhotos()).toEqual(['memory://thumbnail/photo-1.jpg']);
+
+    await tap('Complete', 'Confirm');
+    expectText('Total cost');
   });
 
   test('in the picker, the edit of a project comes back', async () => {

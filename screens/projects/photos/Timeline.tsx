@@ -16,7 +16,7 @@ import type { Id, ProgressPhoto } from '@/domain/records';
 import { useAppSelector } from '@/hooks/store';
 import { selectTimeline } from '@/redux/selectors/projects';
 import { CaptionSheet } from './CaptionSheet';
-import { NewPhotoSheet } from './NewPhotoSheet';
+import { askForPhoto } from './askForPhoto';
 
 const timeOf = (photo: ProgressPhoto): string => format(photo.takenAt, 'HH:mm');
 const describe = (photo: ProgressPhoto): string => photo.caption ?? `Photo from ${timeOf(photo)}`;
@@ -32,8 +32,6 @@ export function Timeline({ projectId, isOpen }: { projectId: Id; isOpen: boolean
     );
   const edit = (photo: ProgressPhoto): Promise<unknown> =>
     showSheet<true>('Edit photo', (close) => <CaptionSheet photo={photo} close={close} />);
-  const add = (): Promise<unknown> =>
-    showSheet<true>('Add photo', (close) => <NewPhotoSheet projectId={projectId} close={close} />);
 
   const renderRow = (photo: ProgressPhoto): ReactElement => (
     <Card
@@ -76,7 +74,7 @@ export function Timeline({ projectId, isOpen }: { projectId: Id; isOpen: boolean
           />
         }
       />
-      {isOpen && <MainAction label="Add photo" icon="camera" onPress={add} />}
+      {isOpen && <MainAction label="Add photo" icon="camera" onPress={() => askForPhoto(projectId)} />}
     </>
   );
 }

@@ -70,7 +70,6 @@ export function Steps({ projectId, isOpen, newStep }: Props): ReactNode {
       <DraggableFlatList
         {...listProps}
         data={dropped ?? steps}
-
         keyExtractor={(step) => step.id}
         renderItem={renderItem}
         onDragEnd={drop}

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
-import { launchImageLibraryAsync } from 'expo-image-picker';
+import { getPendingResultAsync, launchImageLibraryAsync } from 'expo-image-picker';
 import ExpoKeepAwake from 'expo-keep-awake/ExpoKeepAwake';
 import { DeviceEventEmitter, Dimensions, TextInput } from 'react-native';
 import { DOUBLE_TAP_MS } from '@/components/controls/TapShield';
@@ -13,6 +13,8 @@ export const TABLET = { width: 1024, height: 768 };
 type Size = typeof UPRIGHT;
 
 export const picker = jest.mocked(launchImageLibraryAsync);
+/** What Android has kept of a pick that was made while the app was dead. */
+export const pendingPick = jest.mocked(getPendingResultAsync);
 const wakeLocks = new Set<string>();
 
 /** Lets writes finish and sheets slide away. The clock is a fake one, so nothing really waits. */
@@ -64,6 +66,7 @@ export function resetPhone() {
     canceled: false,
     assets: [{ uri: 'file:///picked.heic', width: 4, height: 3 }],
   });
+  pendingPick.mockResolvedValue(null);
   jest.mocked(impactAsync).mockResolvedValue();
   Object.assign(ExpoKeepAwake, {
     activate: (tag: string) => wakeLocks.add(tag),
