@@ -1,13 +1,10 @@
 import { randomUUID } from 'expo-crypto';
-
 import type { PhotoPath } from '@/domain/records';
 import { PhotoError } from '@/lib/ports';
 import type { PhotoStore, PhotoVariant } from '@/lib/ports';
-
 import { photoFiles } from './photoFiles';
 import { resizeToJpeg } from './resizeToJpeg';
 
-// The full photo is written last, so that one that exists has its thumbnail.
 const VARIANTS: readonly PhotoVariant[] = ['thumbnail', 'full'];
 const LONG_EDGE: Record<PhotoVariant, number> = { thumbnail: 320, full: 2048 };
 const THUMBNAIL_PREFIX = 'thumbnail-';
@@ -22,9 +19,8 @@ const leaveForNextStart = (): void => {};
 async function save(sourceUri: string): Promise<PhotoPath> {
   const path = `${randomUUID()}.jpg`;
   try {
-    for (const variant of VARIANTS) {
-      await photoFiles.adopt(await resizeToJpeg(sourceUri, LONG_EDGE[variant]), fileName(path, variant));
-    }
+    await write(sourceUri, path, 'full');
+    await writeThumbnail(path);
   } catch (cause) {
     await remove(path).catch(leaveForNextStart);
     // Phones give no code for a full disk, and little else stops a write to the app's own folder.
@@ -32,6 +28,17 @@ async function save(sourceUri: string): Promise<PhotoPath> {
   }
   await photoFiles.removeIfCached(sourceUri).catch(leaveForNextStart);
   return path;
+}
+
+async function write(sourceUri: string, path: PhotoPath, variant: PhotoVariant): Promise<void> {
+  await photoFiles.adopt(await resizeToJpeg(sourceUri, LONG_EDGE[variant]), fileName(path, variant));
+}
+
+/** From the stored photo, which is far quicker to decode than a camera's original. */
+async function writeThumbnail(path: PhotoPath): Promise<void> {
+  const full = await photoFiles.open(fileName(path, 'full'));
+  if (!full) throw new Error('The photo was not stored');
+  await write(full.uri, path, 'thumbnail').finally(full.close);
 }
 
 async function remove(path: PhotoPath): Promise<void> {

@@ -1,5 +1,4 @@
 import { Directory, File, Paths } from 'expo-file-system';
-
 import type { PhotoFiles } from './photoFiles.types';
 
 // The libraries use the same folder names on iOS and Android, and never empty them.

@@ -1,5 +1,4 @@
 import { createStore, del, get, keys, set } from 'idb-keyval';
-
 import type { PhotoFiles } from './photoFiles.types';
 
 const folder = createStore('photos', 'files');

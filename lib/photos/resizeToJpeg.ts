@@ -1,6 +1,5 @@
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import type { ImageManipulatorContext, ImageRef } from 'expo-image-manipulator';
-
 import { PhotoError } from '@/lib/ports';
 
 const QUALITY = 0.8;
