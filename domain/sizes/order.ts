@@ -1,4 +1,5 @@
 import type { Id } from '../records';
+import { compareText } from '../sorting';
 import { memoized } from './memo';
 import { nameKey, sizeKey } from './sortKeys';
 
@@ -18,10 +19,10 @@ export function itemComparator(languageTag: string): (a: Labelled, b: Labelled) 
 
   return (a, b) =>
     (a.name === b.name ? 0 : alphabetically(nameKeyOf(a.name), nameKeyOf(b.name))) ||
-    (a.size === b.size ? 0 : byCodeUnit(sizeKeyOf(a.size), sizeKeyOf(b.size))) ||
+    (a.size === b.size ? 0 : compareText(sizeKeyOf(a.size), sizeKeyOf(b.size))) ||
     alphabetically(a.size ?? '', b.size ?? '') ||
     alphabetically(a.name, b.name) ||
-    byCodeUnit(a.id, b.id);
+    compareText(a.id, b.id);
 }
 
 function collatorFor(languageTag: string): Intl.Collator {
@@ -31,8 +32,4 @@ function collatorFor(languageTag: string): Intl.Collator {
     // Some systems report tags that Intl refuses, such as en-US@posix.
     return new Intl.Collator('en');
   }
-}
-
-function byCodeUnit(a: string, b: string): number {
-  return a < b ? -1 : a > b ? 1 : 0;
 }
