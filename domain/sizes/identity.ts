@@ -1,6 +1,6 @@
 import type { Item } from '../records';
 import { memoized } from './memo';
-import { plainText } from './text';
+import { joinThousands, plainText } from './text';
 
 type Named = Pick<Item, 'name'>;
 type Sized = Pick<Item, 'name' | 'size'>;
@@ -10,7 +10,9 @@ const SPACE = /(\d[.,]?)\s(?=\d)|\s/g;
 
 // Remembered by text, since one item is compared with the whole shelf after every change.
 const unspaced = memoized((text: string): string =>
-  plainText(text).replace(SPACE, (_, numberEnd?: string) => (numberEnd ? `${numberEnd} ` : '')),
+  joinThousands(plainText(text)).replace(SPACE, (_, numberEnd?: string) =>
+    numberEnd ? `${numberEnd} ` : '',
+  ),
 );
 
 export function sameName(a: Named, b: Named): boolean {

@@ -1,7 +1,7 @@
 import type { Item } from '../records';
 import { parseQuery, satisfies, type Query } from './query';
 import { searchKeysOf, type SearchKeys } from './searchKeys';
-import { searchText } from './text';
+import { readingsOf, searchText } from './text';
 import { unfinishedQueries } from './unfinished';
 
 export interface SearchResult {
@@ -20,14 +20,14 @@ export function searchItems(items: readonly Item[], query: string): SearchResult
   const typed = searchText(trimmed);
   if (typed === '') return { matches: items, close: [] };
 
-  const finished = finishedQuery(typed);
-  const unfinished = unfinishedQueries(typed);
+  const finished = readingsOf(typed).map(finishedQuery);
+  const unfinished = readingsOf(typed).flatMap(unfinishedQueries);
   const matches: Item[] = [];
   const close: Item[] = [];
   for (const item of items) {
     const keys = searchKeysOf(item);
     // Typed in a row, the name "Trim 1" and the size "1/2" read as one number, so titles count too.
-    if (satisfies(keys, finished) || keys.title === typed) matches.push(item);
+    if (satisfiesAny(keys, finished) || keys.title === typed) matches.push(item);
     else if (satisfiesAny(keys, unfinished) || beginsLiterally(keys, typed)) close.push(item);
   }
   return { matches, close };

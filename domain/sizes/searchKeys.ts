@@ -1,10 +1,10 @@
 import type { Item } from '../records';
 import { measuresIn, type Measure } from './measures';
 import { memoized } from './memo';
-import { searchText } from './text';
+import { readingsOf, searchText } from './text';
 
 export interface SearchKeys {
-  /** Name, size and notes, each on its own line. */
+  /** The name, each reading of the size, and the notes, on lines of their own. */
   readonly text: string;
   /** Name and size on one line, as someone would type them. */
   readonly title: string;
@@ -18,7 +18,7 @@ export const searchKeysOf = memoized(keysOf, new WeakMap());
 function keysOf(item: Item): SearchKeys {
   const name = searchText(item.name);
   const size = searchText(item.size ?? '');
-  const text = `${name}\n${size}\n${searchText(item.notes ?? '')}`;
+  const text = [name, ...readingsOf(size), searchText(item.notes ?? '')].join('\n');
   const sizeEnd = name.length + 1 + size.length;
 
   // The numbers of a size are neighbours whatever stands between them: (Dia) 4mm (L) 50mm.

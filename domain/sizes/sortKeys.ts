@@ -1,6 +1,6 @@
 import { CENTIMETRE, FOOT, INCH, METRE, MILLIMETRE, type Label } from './labels';
 import { chainsOf, measuresIn, type Measure } from './measures';
-import { plainText } from './text';
+import { joinThousands, plainText } from './text';
 
 /** A number of a text, in the small unit of its own system. */
 interface Magnitude {
@@ -28,7 +28,7 @@ export function nameKey(name: string): string {
 
 /** The size's numbers alone, which order as text. */
 export function sizeKey(size: string | null): string {
-  const text = plainText(size ?? '');
+  const text = joinThousands(plainText(size ?? ''));
   let key = '';
   for (const { value } of magnitudesOf(text, measuresIn(text))) key += fixedWidth(value);
   return key;

@@ -34,7 +34,8 @@ export function valueIfGrouped(digits: string): number | null {
 export function spellingsOf(value: number): string[] {
   const decimal = String(value);
   const spellings = [decimal, decimal.replace('.', ','), decimal.replace(/^0\./, '.')];
-  if (value >= 1000) spellings.push(decimal.replace(/^(\d+)(\d{3})/, '$1,$2'));
+  if (value >= 1000)
+    spellings.push(...['$1,$2', '$1 $2'].map((grouped) => decimal.replace(/^(\d+)(\d{3})/, grouped)));
 
   const denominator = DENOMINATORS.find((candidate) => Number.isInteger(value * candidate));
   if (denominator === undefined || Number.isInteger(value)) return spellings;
