@@ -2,7 +2,7 @@ import { anItem } from '../support/rows';
 import { openList } from './support/actions';
 import { expect, test } from './support/app';
 import type { App } from './support/app';
-import { thumbnailIn } from './support/pictures';
+import { thumbnailIn, countLivePictures } from './support/pictures';
 import { scrollTo } from './support/places';
 import { expectShelf, stockCards, stockShown } from './support/shelf';
 import { shelfOfBolts } from './support/workshops';
@@ -116,25 +116,13 @@ test('a megabyte pasted into the search finds nothing and breaks nothing', async
 test('neither mounted rows nor live images grow as the list is scrolled', async ({ app }) => {
   const COUNT = 100;
   const FEW_SCREENS_OF_ROWS = 30;
-  await app.page.addInitScript(() => {
-    const { createObjectURL, revokeObjectURL } = URL;
-    const live = (window['liveImages'] = new Set<string>());
-    URL.createObjectURL = (blob) => {
-      const url = createObjectURL(blob);
-      live.add(url);
-      return url;
-    };
-    URL.revokeObjectURL = (url) => {
-      live.delete(url);
-      revokeObjectURL(url);
-    };
-  });
+  const livePictures = await countLivePictures(app.page);
   await app.seed(shelfOfBolts(COUNT));
 
   const held = async () => [
     await stockCards(app).count(),
     await app.page.locator('img').count(),
-    await app.page.evaluate(() => window['liveImages'].size),
+    await livePictures(),
   ];
   for (const number of [1, COUNT / 2, COUNT]) {
     const bolt = app.card(`Bolt M${number},`);

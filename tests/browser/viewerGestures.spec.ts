@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import type { App } from './support/app';
+import { countLivePictures } from './support/pictures';
 import { scrollTo, startShopping } from './support/places';
 import { centreOf, pinch, swipe, tap } from './support/touch';
 import { BOARD, SCREW, SHELF, shelfOfBolts } from './support/workshops';
@@ -112,21 +113,7 @@ test('Escape closes the camera and leaves the viewer under it open', async ({ ap
 });
 
 test('the photo and its two neighbours are all that is held, however far one pages', async ({ app }) => {
-  await app.page.addInitScript(() => {
-    const { createObjectURL, revokeObjectURL } = URL;
-    const held = new Set<string>();
-    URL.createObjectURL = (file) => {
-      const address = createObjectURL(file);
-      held.add(address);
-      return address;
-    };
-    URL.revokeObjectURL = (address) => {
-      held.delete(address);
-      revokeObjectURL(address);
-    };
-    Object.assign(window, { heldPhotos: held });
-  });
-  const held = () => app.page.evaluate<number>('heldPhotos.size');
+  const held = await countLivePictures(app.page);
   const pageTo = async (number: number) => {
     await app.press('Next');
     await expect(app.role('img', `Bolt M${number}`)).toBeVisible();

@@ -1,5 +1,6 @@
 import { applyChanges } from '@/domain/changes';
 import type { ChangeSet } from '@/domain/changes';
+import { NOT_COMPLETED } from '@/domain/projects/materials';
 import { NO_RECORDS } from '@/domain/records';
 import type {
   Item,
@@ -54,12 +55,7 @@ export const aRequirement = builder<Requirement>({
   projectId: 'project',
   itemId: 'item',
   requiredQty: '5',
-  usedQty: null,
-  deductedQty: null,
-  unitPriceAtCompletion: null,
-  nameAtCompletion: null,
-  sizeAtCompletion: null,
-  unitAtCompletion: null,
+  ...NOT_COMPLETED,
 });
 
 export const aStep = builder<Step>({

@@ -78,3 +78,21 @@ export async function pictureOf(image: Locator): Promise<Dimensions & { quarters
 /** The full photo in the zoom view that is open. */
 export const zoomedPhoto = (page: Page, description: string) =>
   page.getByRole('img', { name: description, exact: true });
+
+/** From the next start on, the result tells how many pictures the page holds in memory. */
+export async function countLivePictures(page: Page) {
+  await page.addInitScript(() => {
+    const { createObjectURL, revokeObjectURL } = URL;
+    const live = (window['livePictures'] = new Set<string>());
+    URL.createObjectURL = (blob) => {
+      const address = createObjectURL(blob);
+      live.add(address);
+      return address;
+    };
+    URL.revokeObjectURL = (address) => {
+      live.delete(address);
+      revokeObjectURL(address);
+    };
+  });
+  return () => page.evaluate<number>('livePictures.size');
+}
