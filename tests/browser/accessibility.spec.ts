@@ -65,7 +65,7 @@ function overflowing(page: Page) {
 
 for (const [device, viewport] of Object.entries(WINDOWS)) {
   test.describe(`on ${device}`, () => {
-    test.use({ device: { viewport } });
+    test.use({ device: { viewport, args: ['--deny-permission-prompts'] } });
 
     for (const [part, tour] of Object.entries(TOURS)) {
       test(`${part} passes axe in light and dark, fits the window and has large controls`, async ({

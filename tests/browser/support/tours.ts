@@ -1,9 +1,12 @@
+import { SPLIT_FROM_WIDTH } from '@/assets/theme/tokens';
 import { aProgressPhoto, aProject, aStep, aTick, anItem } from '../../support/rows';
 import type { Rows } from '../../support/rows';
+import { openList } from './actions';
 import { expect } from './app';
 import type { App } from './app';
 import { sheetButton } from './places';
 import { SITE_URL } from './site';
+import { databaseOf, leaveApp, putDatabase } from './storage';
 import { needing } from './workshops';
 
 const GERMAN = 'Edelstahlsenkkopfholzbauschraubensortimentskasteneinsatz';
@@ -154,12 +157,70 @@ async function settings(app: App, inspect: Inspect) {
   }
 }
 
+async function questions(app: App, inspect: Inspect) {
+  await app.card(`${GERMAN} 6 mm`).click();
+  await visitLayer(app, inspect, 'Delete', 'question before deleting an item');
+  await app.press('Duplicate');
+  await app.field('Quantity').fill('3');
+  await visitLayer(app, inspect, 'Save', 'question about an item entered twice');
+  await app.context.clearPermissions();
+  await app.press('Take photo');
+  await app.press('Open settings');
+  await expect(app.role('alert')).toBeVisible();
+  await inspect('denied camera, with a warning toast');
+  await app.press('Back');
+  await inspectLayer(app, inspect, 'question before discarding');
+  await app.press('Discard');
+
+  await openList(app, 'Projects');
+  await app.card(PROJECT).click();
+  await app.openTab('Photos');
+  await app.press(/^Edit photo/);
+  await sheetButton(app, 'Delete').click();
+  await expect(app.role('heading', 'Delete this photo?')).toBeVisible();
+  await inspectLayer(app, inspect, 'question before deleting a photo');
+  await sheetButton(app, 'Delete').click();
+  await expect(app.role('dialog')).toBeHidden();
+  await visitLayer(app, inspect, 'Delete', 'question before deleting a project');
+}
+
 async function trouble(app: App, inspect: Inspect) {
+  const first = app.page;
   app.page = await app.context.newPage();
   await app.page.goto(SITE_URL);
   await expect(app.button('Try again')).toBeVisible();
   await inspect('open in another tab');
+  await app.page.close();
+
+  app.page = first;
+  const databases = {
+    'Your data is damaged': (await databaseOf({})).fill(0xab, 0, 100),
+    'Your data is from a newer release': await databaseOf({}, 'PRAGMA user_version = 999'),
+  };
+  for (const [title, bytes] of Object.entries(databases)) {
+    await leaveApp(app.page);
+    await putDatabase(app.page, bytes);
+    await app.page.goto(SITE_URL);
+    await expect(app.text(title)).toBeVisible();
+    await inspect(title);
+  }
+}
+
+/** Only beside the list can one tab keep a screen open while another deletes its subject. */
+async function deleted(app: App, inspect: Inspect) {
+  const window = app.page.viewportSize();
+  await app.page.setViewportSize({ width: SPLIT_FROM_WIDTH, height: window.height });
+  await app.card(`${GERMAN} 4,5`).click();
+  await app.card(PLAN).click();
+  await app.openTab('Projects');
+  await app.card(PLAN).click();
+  await app.press('Delete');
+  await sheetButton(app, 'Delete').click();
+  await app.openTab('Inventory');
+  await app.page.setViewportSize(window);
+  await expect(app.text('This project has been deleted')).toBeVisible();
+  await inspect('deleted project');
 }
 
 /** Together they stop at every screen, sheet and kind of toast. Each starts on the crowded workshop's inventory. */
-export const TOURS = { inventory, project, completion, shopping, settings, trouble };
+export const TOURS = { inventory, project, completion, shopping, settings, questions, trouble, deleted };
