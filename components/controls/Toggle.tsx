@@ -18,7 +18,7 @@ export function Toggle({ label, on, onPress }: Props): ReactNode {
       onPress={onPress}
       className="shrink flex-row items-center gap-2 px-2"
     >
-      <Txt look="label" tone="muted" className="shrink text-right">
+      <Txt look="label" tone="muted" className="shrink text-right" maxFontSizeMultiplier={1.5}>
         {label}
       </Txt>
       <View className={`w-12 rounded-full p-1 ${on ? 'items-end bg-action' : 'items-start bg-muted'}`}>

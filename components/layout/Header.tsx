@@ -5,25 +5,26 @@ import { Txt } from '../controls/Txt';
 
 export interface HeaderProps {
   title: string;
+  /** Beside the title, or under one that needs the room. */
+  badge?: ReactNode;
   onBack?: () => unknown;
   actions?: ReactNode;
 }
 
-export function Header({ title, onBack, actions }: HeaderProps): ReactNode {
+export function Header({ title, badge, onBack, actions }: HeaderProps): ReactNode {
   return (
     <View
       className={`min-h-14 flex-row items-center border-b border-hairline pr-2 ${onBack ? 'pl-1' : 'pl-gutter'}`}
     >
       {onBack && <IconButton label="Back" icon="chevron-left" onPress={onBack} />}
-      <Txt
-        role="heading"
-        look="title"
-        className="shrink grow py-1"
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.5}
+      <View
+        className={`grow flex-row flex-wrap items-center justify-between gap-x-2 py-1 ${onBack ? 'shrink' : ''}`}
       >
-        {title}
-      </Txt>
+        <Txt role="heading" look="title" numberOfLines={2} maxFontSizeMultiplier={1.5}>
+          {title}
+        </Txt>
+        {badge}
+      </View>
       {actions}
     </View>
   );

@@ -39,9 +39,6 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
 
   const actions = (
     <>
-      <View className="px-1">
-        <StatusPill status={project.status} />
-      </View>
       {isOpen && (
         <IconButton
           label="Edit"
@@ -53,7 +50,12 @@ export function ProjectDetailScreen({ navigation, route }: ScreenProps<'ProjectD
     </>
   );
   return (
-    <Page title={project.title} onBack={navigation.goBack} actions={actions}>
+    <Page
+      title={project.title}
+      badge={<StatusPill status={project.status} />}
+      onBack={navigation.goBack}
+      actions={actions}
+    >
       <View className="px-gutter pt-3">
         <ButtonRow>
           {project.status === 'planning' && <Button label="Start" onPress={moveTo('active')} />}

@@ -44,10 +44,10 @@ export function LineSheet({ itemId, open, close }: Props): ReactNode {
           onPress={() => follow('ItemDetail', { itemId })}
         />
       </Section>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2">
         <Figure label="Needed" value={numbers.amount(demand.need, item.unit)} />
-        <Figure label="To buy" value={numbers.amount(line.shortfall, item.unit)} tone="red" align="center" />
-        <Figure label="Cost" value={numbers.money(line.cost)} align="right" />
+        <Figure label="To buy" value={numbers.amount(line.shortfall, item.unit)} tone="red" />
+        <Figure label="Cost" value={numbers.money(line.cost)} />
       </View>
       <View className="rounded-card bg-panel p-3">
         <BoughtControls line={line} />

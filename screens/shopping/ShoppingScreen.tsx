@@ -51,14 +51,22 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
   return (
     <Page title="Shopping" actions={planningSwitch}>
       {lines.length > 0 && (
-        <View className="flex-row justify-between gap-3 px-gutter pb-1 pt-3">
+        <View className="flex-row flex-wrap gap-x-3 px-gutter pb-1 pt-3">
           <KeepAwake />
           <Figure label="Ticked" value={`${ticked} of ${lines.length}`} />
-          <TotalFigure label="Estimated" total={estimate} align="right" />
+          <View className="max-w-full grow items-end">
+            <TotalFigure label="Estimated" total={estimate} align="right" />
+          </View>
         </View>
       )}
-      <StrandedNotice />
-      <RowList rows={rows} keyOf={(line) => line.item.id} renderRow={renderRow} empty={<NothingToBuy />} />
+      <RowList
+        rows={rows}
+        keyOf={(line) => line.item.id}
+        renderRow={renderRow}
+        header={<StrandedNotice />}
+        filter={hasNotice ? 'with notice' : undefined}
+        empty={<NothingToBuy />}
+      />
       {lines.length > 0 && (
         <MainAction
           label="Add bought to inventory"

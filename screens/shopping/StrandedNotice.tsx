@@ -19,7 +19,7 @@ export function StrandedNotice(): ReactNode {
   if (stranded.length === 0) return null;
 
   return (
-    <View className="px-gutter py-2">
+    <View className="py-2">
       <Notice message={`Ticked as bought, but no longer on the list: ${quantitiesText(stranded, numbers)}.`}>
         <Button label="Dismiss" onPress={() => write('dismiss the ticks', dismissStranded())} />
         <Button label="Add to inventory" kind="solid" onPress={() => restock('stranded')} />

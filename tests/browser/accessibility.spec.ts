@@ -1,6 +1,6 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { TOUCH_TARGET } from '@/assets/theme/tokens';
+import { TEXT_SIZES, TOUCH_TARGET } from '@/assets/theme/tokens';
 import { expect, test } from './support/app';
 import { holdToasts } from './support/toasts';
 import { CROWDED_WORKSHOP, TOURS } from './support/tours';
@@ -84,5 +84,21 @@ for (const [device, viewport] of Object.entries(WINDOWS)) {
         });
       });
     }
+  });
+}
+
+// A stand-in for a phone's setting, and a harder one: there, headers and tabs stop growing sooner.
+const DOUBLE_TEXT = Object.entries(TEXT_SIZES)
+  .map(
+    ([size, line]) => `#root .text-${size} { font-size: ${Number(size) * 2}px; line-height: ${line * 2}px }`,
+  )
+  .join('');
+
+for (const part of ['inventory', 'shopping'] as const) {
+  test(`${part} fits the window, and stays within reach, with text of twice the size`, async ({ app }) => {
+    await holdToasts(app);
+    await app.seed(CROWDED_WORKSHOP);
+    await app.page.addStyleTag({ content: DOUBLE_TEXT });
+    await TOURS[part](app, async (stop) => expect.soft(await overflowing(app.page), stop).toEqual([]));
   });
 }
