@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
@@ -23,11 +24,17 @@ import type { ScreenProps } from '../routes';
 import { StockPanel } from './StockPanel';
 import { useDeleteItem } from './useDeleteItem';
 
+const NO_ITEMS: Item[] = [];
+
 export function ItemDetailScreen({ navigation, route }: ScreenProps<'ItemDetail'>): ReactNode {
   const { itemId } = route.params;
   const numbers = useNumberText();
   const item = useAppSelector((state) => selectItem(state, itemId));
-  const otherSizes = useAppSelector((state) => selectOtherSizes(state, itemId), shallowEqual);
+  // There may be dozens, so they follow the first frame.
+  const otherSizes = useDeferredValue(
+    useAppSelector((state) => selectOtherSizes(state, itemId), shallowEqual),
+    NO_ITEMS,
+  );
   const deleteItem = useDeleteItem(navigation.goBack);
   if (!item) return <GoneScreen noun="item" onBack={navigation.goBack} />;
 
