@@ -1,6 +1,7 @@
 import type { Item } from '../records';
 import { memoized } from './memo';
-import { joinThousands, plainText } from './text';
+import { likeliestReading } from './readings';
+import { plainText } from './text';
 
 type Named = Pick<Item, 'name'>;
 type Sized = Pick<Item, 'name' | 'size'>;
@@ -10,7 +11,7 @@ const SPACE = /(\d[.,]?)\s(?=\d)|\s/g;
 
 // Remembered by text, since one item is compared with the whole shelf after every change.
 const unspaced = memoized((text: string): string =>
-  joinThousands(plainText(text)).replace(SPACE, (_, numberEnd?: string) =>
+  likeliestReading(plainText(text)).replace(SPACE, (_, numberEnd?: string) =>
     numberEnd ? `${numberEnd} ` : '',
   ),
 );

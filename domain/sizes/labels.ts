@@ -28,7 +28,7 @@ export const FOOT = length(12, "'|ft|foot|feet|pied|pieds|フィート");
 
 export const LABELS: readonly Label[] = [
   grade('m|м'),
-  grade('#|♯|no|nr|n°|number', 'gauge|番|番手'),
+  grade('#|♯|no|nr|n°|number', 'gauge|ga|番|番手'),
   grade('p|k|grit|korn|kornung|körnung|grain|粒度', 'grit|grits|korn|kornung|körnung'),
   MILLIMETRE,
   CENTIMETRE,

@@ -1,6 +1,6 @@
 import type { Label } from './labels';
 import { chainsOf, measuresIn, type Measure } from './measures';
-import type { SearchKeys } from './searchKeys';
+import type { MeasuredText } from './searchKeys';
 
 /** What one typed number asks of a number in an item's text. */
 export interface Wanted {
@@ -84,13 +84,13 @@ export function agrees(label: Label | undefined, { prefix, suffix }: Measure): b
 }
 
 // Plain loops, because this runs for every item at every keystroke.
-export function satisfies(keys: SearchKeys, { words, chains }: Query): boolean {
+export function satisfies(keys: MeasuredText, { words, chains }: Query): boolean {
   for (const word of words) if (!keys.text.includes(word)) return false;
   for (const chain of chains) if (!hasChain(keys, chain)) return false;
   return true;
 }
 
-function hasChain({ text, measures }: SearchKeys, chain: readonly Wanted[]): boolean {
+function hasChain({ text, measures }: MeasuredText, chain: readonly Wanted[]): boolean {
   for (let first = 0; first + chain.length <= measures.length; first += 1) {
     for (let step = 0; ; step += 1) {
       const wanted = chain[step];

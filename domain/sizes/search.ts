@@ -1,12 +1,13 @@
 import type { Item } from '../records';
 import { parseQuery, satisfies, type Query } from './query';
-import { searchKeysOf, type SearchKeys } from './searchKeys';
-import { readingsOf, searchText } from './text';
+import { otherReadings } from './readings';
+import { searchKeysOf, type MeasuredText, type SearchKeys } from './searchKeys';
+import { searchText } from './text';
 import { unfinishedQueries } from './unfinished';
 
 export interface SearchResult {
   readonly matches: readonly Item[];
-  /** The items that would match once the query is finished. */
+  /** The items that would match once the query is finished, or by a looser name for their size. */
   readonly close: readonly Item[];
 }
 
@@ -20,8 +21,10 @@ export function searchItems(items: readonly Item[], query: string): SearchResult
   const typed = searchText(trimmed);
   if (typed === '') return { matches: items, close: [] };
 
-  const finished = readingsOf(typed).map(finishedQuery);
-  const unfinished = readingsOf(typed).flatMap(unfinishedQueries);
+  const readings = [typed, ...otherReadings(typed)];
+  const finished = readings.map(finishedQuery);
+  const unfinished = readings.flatMap(unfinishedQueries);
+  const either = [...finished, ...unfinished];
   const matches: Item[] = [];
   const close: Item[] = [];
   for (const item of items) {
@@ -29,6 +32,7 @@ export function searchItems(items: readonly Item[], query: string): SearchResult
     // Typed in a row, the name "Trim 1" and the size "1/2" read as one number, so titles count too.
     if (satisfiesAny(keys, finished) || keys.title === typed) matches.push(item);
     else if (satisfiesAny(keys, unfinished) || beginsLiterally(keys, typed)) close.push(item);
+    else if (keys.loose && satisfiesAny(keys.loose, either)) close.push(item);
   }
   return { matches, close };
 }
@@ -48,7 +52,7 @@ function beginsLiterally({ title, size }: SearchKeys, typed: string): boolean {
   return title.startsWith(typed) || size.startsWith(typed);
 }
 
-function satisfiesAny(keys: SearchKeys, queries: readonly Query[]): boolean {
+function satisfiesAny(keys: MeasuredText, queries: readonly Query[]): boolean {
   for (const query of queries) if (satisfies(keys, query)) return true;
   return false;
 }

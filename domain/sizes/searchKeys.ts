@@ -1,15 +1,21 @@
 import type { Item } from '../records';
 import { measuresIn, type Measure } from './measures';
 import { memoized } from './memo';
-import { readingsOf, searchText } from './text';
+import { looseSize, otherReadings } from './readings';
+import { searchText } from './text';
 
-export interface SearchKeys {
-  /** The name, each reading of the size, and the notes, on lines of their own. */
+export interface MeasuredText {
   readonly text: string;
+  readonly measures: readonly Measure[];
+}
+
+/** Its text is the name, the size, their other readings and the notes, each on its own line. */
+export interface SearchKeys extends MeasuredText {
   /** Name and size on one line, as someone would type them. */
   readonly title: string;
   readonly size: string;
-  readonly measures: readonly Measure[];
+  /** What makes it a close match only. */
+  readonly loose: MeasuredText | undefined;
 }
 
 // An item is replaced whenever it changes, so its keys never go stale.
@@ -18,7 +24,7 @@ export const searchKeysOf = memoized(keysOf, new WeakMap());
 function keysOf(item: Item): SearchKeys {
   const name = searchText(item.name);
   const size = searchText(item.size ?? '');
-  const text = [name, ...readingsOf(size), searchText(item.notes ?? '')].join('\n');
+  const text = [name, size, ...[name, size].flatMap(otherReadings), searchText(item.notes ?? '')].join('\n');
   const sizeEnd = name.length + 1 + size.length;
 
   // The numbers of a size are neighbours whatever stands between them: (Dia) 4mm (L) 50mm.
@@ -26,5 +32,16 @@ function keysOf(item: Item): SearchKeys {
     const followsInSize = measure.start < sizeEnd && (all[index - 1]?.start ?? 0) > name.length;
     return followsInSize && !measure.isLinked ? { ...measure, isLinked: true } : measure;
   });
-  return { text, title: `${name} ${size}`, size, measures };
+  const loose = looseSize(name, size);
+  return {
+    text,
+    measures,
+    title: `${name} ${size}`,
+    size,
+    loose: loose ? measured(`${name}\n${loose}`) : undefined,
+  };
+}
+
+function measured(text: string): MeasuredText {
+  return { text, measures: measuresIn(text) };
 }

@@ -1,6 +1,7 @@
 import { CENTIMETRE, FOOT, INCH, METRE, MILLIMETRE, type Label } from './labels';
 import { chainsOf, measuresIn, type Measure } from './measures';
-import { joinThousands, plainText } from './text';
+import { likeliestReading } from './readings';
+import { plainText } from './text';
 
 /** A number of a text, in the small unit of its own system. */
 interface Magnitude {
@@ -18,7 +19,7 @@ const BETWEEN_FEET_AND_INCHES = /^ ?-? ?$/;
 
 /** The name with its numbers at a fixed width, so that any collator orders them by value. */
 export function nameKey(name: string): string {
-  const text = plainText(name);
+  const text = likeliestReading(plainText(name));
   const measures = measuresIn(text);
   if (measures.length === 0) return text;
   let key = '';
@@ -28,7 +29,7 @@ export function nameKey(name: string): string {
 
 /** The size's numbers alone, which order as text. */
 export function sizeKey(size: string | null): string {
-  const text = joinThousands(plainText(size ?? ''));
+  const text = likeliestReading(plainText(size ?? ''));
   let key = '';
   for (const { value } of magnitudesOf(text, measuresIn(text))) key += fixedWidth(value);
   return key;

@@ -36,23 +36,6 @@ export function searchText(text: string): string {
     .replace(HIRAGANA, (kana) => String.fromCharCode(kana.charCodeAt(0) + HIRAGANA_TO_KATAKANA));
 }
 
-// Not after a small number and x: in "2 x 4 910 mm" the space parts two numbers.
-const SPACED_THOUSANDS = /(^|[^x\d] |\d\d ?x ?)([1-9]) (?=\d{3} ?(?:m|x|$))/g;
-
-/** Plain text in which "2 400 mm" is one number. */
-export function joinThousands(plain: string): string {
-  return plain.replace(SPACED_THOUSANDS, '$1$2');
-}
-
-// Elsewhere a fraction belongs to the number before it, but this is the standard sheet and its thickness.
-const SHEET_BEFORE_FRACTION = /((?:^|[^x\d] )4 ?x ?8) (?=\d+\/)/g;
-
-/** The text, and its other reading where a space can be taken two ways. */
-export function readingsOf(plain: string): string[] {
-  const other = joinThousands(plain).replace(SHEET_BEFORE_FRACTION, '$1, ');
-  return other === plain ? [plain] : [plain, other];
-}
-
 function plainSigns(text: string): string {
   return (
     plainNumerals(text)

@@ -20,7 +20,9 @@ function valueOfFraction(digits: string): number | null {
   const [, whole, above, below] = FRACTION.exec(digits) ?? [];
   const numerator = Number(above);
   const denominator = Number(below);
-  if (!DENOMINATORS.includes(denominator) || (whole && numerator >= denominator)) return null;
+  if (!DENOMINATORS.includes(denominator)) return null;
+  // Boards come in quarters, as in 5/4. Any other top-heavy fraction is a pair, such as 12/2 cable.
+  if (numerator >= denominator && (whole || denominator !== 4)) return null;
   // One division, so that the result is the very float that the decimal spelling gives.
   return (Number(whole ?? 0) * denominator + numerator) / denominator;
 }

@@ -42,6 +42,14 @@ describe('search', () => {
     ['Plywood', '4x8 3/4"', '3/4 4x8'],
     ['Plywood', "3/4\" x 4' x 8'", 'plywood 4x8 3/4"'],
     ['Shelf', '4 x 8 3/4"', '4x8.75'],
+    ['Regel', '21x43 2 400 mm', '2400'],
+    ['Skiva', '4 x 1 220 x 2 440 mm', '1220x2440'],
+    ['Lekt 2 400 mm', '', 'lekt 2400'],
+    ['Brad nail', '18 ga x 2"', '18 gauge'],
+    ['Paint', '1 gal', '1 gallon'],
+    ['Cable', '14/2', '14'],
+    ['Cable', '12/2', '12/2'],
+    ['Deck board', '5/4 x 6', '1.25 x 6'],
     ['OSB', '2.500 x 1.250 mm', '2500x1250'],
     ['Schleifbogen', '93x230 Korn 120', 'k120'],
     ['スリムネジ', '3.3×65', 'ﾈｼﾞ'],
@@ -75,13 +83,27 @@ describe('search', () => {
     ['38×89×1820', '18 board', 'none'],
     ['M6', '6mm', 'none'],
     ['#8 x 1 1/4"', '1/4', 'none'],
-    ['2 x 4 910 mm', '4910', 'none'],
+    ['12/2', '6', 'none'],
+    ['1/4-20 x 2"', '1/4 x 2"', 'close'],
+    ['#10-24 x 1"', '#10 x 1', 'close'],
+    ['M8-1.25 x 30', 'm8x30', 'close'],
+    ['M8x1.25x30', 'm8x30', 'close'],
+    ['2x4x8', '2x8', 'none'],
     ['25.4 mm', '1 in', 'none'],
     ['5', '5 l', 'none'],
     ['25 mm', 'd25', 'none'],
     ...['%', '_', '.*', 'b.ard', '\\', '[a-z]', '*', '-'].map((sign) => ['910 mm', sign, 'none']),
   ])('judges a board of %s by "%s": %s', (size, query, expected) => {
     expect(verdict(labelledItem('Board', size), query)).toBe(expected);
+  });
+
+  test('offers a cross-section in the name with a length in the size as a close match', () => {
+    const item = labelledItem('2x4 stud', '8 ft');
+    expect(['stud 2x4x8', '2x4x10', '2x8'].map((query) => verdict(item, query))).toEqual([
+      'close',
+      'none',
+      'none',
+    ]);
   });
 
   test('looks in the notes, but makes no chain of numbers that merely follow each other', () => {
@@ -110,6 +132,7 @@ describe('order', () => {
     ['en', ['Bolt M4', 'bolt M6', 'Bolt M10']],
     ['en', ['Ply 1/4', 'Ply ⅜', 'Ply 1/2', 'Ply 1.25', 'Ply 1.5', 'Ply 10']],
     ['en', ['Stud 2x4', 'Stud 2 x 6', 'Stud 2×10']],
+    ['en', ['Lekt 900 mm', 'Lekt 2 400 mm']],
     ['de', ['Öl', 'Pinsel', 'Zange']],
     ['sv', ['Pensel', 'Zink', 'Ögla']],
     ['en-US@posix', ['Awl', 'Équerre', 'File']],
@@ -125,6 +148,8 @@ describe('order', () => {
     [['2 x 4 910 mm', '2 x 6 1820 mm']],
     [["2'", '29"', '2\' 6"', '2\'-6 1/2"', "2'7", '2 ft 8 in', "3'"]],
     [['250 ml', '0,75 l', '1 litre', '2.5L']],
+    [['4x8 1/4"', '4x8 3/4"', '4x8 1"']],
+    [['21x43 900 mm', '21x43 2 400 mm']],
     [['500 g', '1 kg']],
     [['500x300 mm', '60x40 cm', '1.2 x 2.4 m']],
     [['38x63x2.4m', '38x63x3000mm', '47 x 50 x 1800']],
