@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import type { ShoppingLine } from '@/domain/shopping/list';
 import { TickMark } from '../controls/TickMark';
 import { Touchable } from '../controls/Touchable';
+import type { TouchableProps } from '../controls/Touchable';
 import { Txt } from '../controls/Txt';
 import { nameAndSize, titlesOf } from '../feedback/names';
 import { useNumberText } from '../feedback/numberText';
@@ -17,10 +18,10 @@ interface Props {
   selected: boolean;
   onViewPhoto: () => unknown;
   onPress: () => unknown;
-  onTick: () => unknown;
+  tickPress: Omit<TouchableProps, 'label'>;
 }
 
-export function ShoppingCard({ line, selected, onViewPhoto, onPress, onTick }: Props): ReactNode {
+export function ShoppingCard({ line, selected, onViewPhoto, onPress, tickPress }: Props): ReactNode {
   const numbers = useNumberText();
   const { item, quantity, shortfall } = line;
   const ticked = line.tick !== undefined;
@@ -49,7 +50,7 @@ export function ShoppingCard({ line, selected, onViewPhoto, onPress, onTick }: P
           role="checkbox"
           label={`Bought ${name}`}
           aria-checked={ticked}
-          onPress={onTick}
+          {...tickPress}
           className="w-14 items-center justify-center rounded-card"
         >
           <TickMark ticked={ticked} />

@@ -25,10 +25,6 @@ export function setTicked(itemId: Id, ticked: boolean): Intent {
   return aboutLine(itemId, (line, now) => bought(line.item, ticked ? line.quantity : ZERO, now));
 }
 
-export function toggleTick(itemId: Id): Intent {
-  return (situation) => setTicked(itemId, !situation.records.ticks.has(itemId))(situation);
-}
-
 export function adjustBought(itemId: Id, how: Adjustment, amount: DecimalText): Intent {
   return aboutLine(itemId, (line, now) => bought(line.item, adjusted(line.quantity, how, amount), now));
 }

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FieldNote } from '@/components/controls/Field';
@@ -7,13 +6,13 @@ import { Stepper } from '@/components/controls/Stepper';
 import { NUMERIC, TextBox } from '@/components/controls/TextBox';
 import { Touchable } from '@/components/controls/Touchable';
 import { Txt } from '@/components/controls/Txt';
-import { lightTap } from '@/components/feedback/haptics';
 import { useNumberText } from '@/components/feedback/numberText';
 import { ONE } from '@/domain/numbers/decimal';
 import type { ShoppingLine } from '@/domain/shopping/list';
-import { adjustBought, setTicked } from '@/domain/shopping/ticks';
+import { adjustBought } from '@/domain/shopping/ticks';
 import { useWrites } from '@/hooks/useWrites';
 import { useLiveField } from './useLiveField';
+import { useTickPress } from './useTickPress';
 
 const AIM = 'save the bought quantity';
 
@@ -30,16 +29,7 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
     intentFor: (bought) => adjustBought(itemId, 'set', bought),
   });
 
-  // In a browser, pressing blurs a typed quantity, which ticks the line before the finger lifts.
-  // That press must not turn into an untick.
-  const wasTicked = useRef<boolean>(undefined);
-  const toggle = (): void => {
-    const wanted = !(wasTicked.current ?? ticked);
-    wasTicked.current = undefined;
-    if (!quantity.settle()) return;
-    lightTap();
-    void write('save the tick', setTicked(itemId, wanted));
-  };
+  const tickPress = useTickPress(line);
 
   return (
     <View className="gap-1">
@@ -61,8 +51,7 @@ export function BoughtControls({ line }: { line: ShoppingLine }): ReactNode {
           role="checkbox"
           label="Bought"
           aria-checked={ticked}
-          onPointerDown={() => (wasTicked.current = ticked)}
-          onPress={toggle}
+          {...tickPress}
           className={`grow flex-row items-center justify-center gap-1.5 rounded-full border-2 border-action px-4 ${ticked ? 'bg-action' : 'bg-transparent'}`}
         >
           <Icon name={ticked ? 'check' : 'circle'} size={18} tone={ticked ? 'on-action' : 'ink'} />

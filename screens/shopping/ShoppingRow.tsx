@@ -1,14 +1,12 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { ShoppingCard } from '@/components/cards/ShoppingCard';
-import { lightTap } from '@/components/feedback/haptics';
 import { nameAndSize } from '@/components/feedback/names';
 import { showSheet } from '@/components/sheets/layers';
 import type { ShoppingLine } from '@/domain/shopping/list';
-import { toggleTick } from '@/domain/shopping/ticks';
-import { useWrites } from '@/hooks/useWrites';
 import type { ListProps } from '../routes';
 import { LineSheet } from './LineSheet';
+import { useTickPress } from './useTickPress';
 
 interface Props extends Pick<ListProps, 'open'> {
   line: ShoppingLine;
@@ -16,7 +14,7 @@ interface Props extends Pick<ListProps, 'open'> {
 }
 
 export const ShoppingRow = memo(function ShoppingRow({ line, selected, open }: Props): ReactNode {
-  const { write } = useWrites();
+  const tickPress = useTickPress(line);
   const itemId = line.item.id;
   return (
     <ShoppingCard
@@ -26,10 +24,7 @@ export const ShoppingRow = memo(function ShoppingRow({ line, selected, open }: P
       onPress={() =>
         showSheet(nameAndSize(line.item), (close) => <LineSheet itemId={itemId} open={open} close={close} />)
       }
-      onTick={() => {
-        lightTap();
-        void write('save the tick', toggleTick(itemId));
-      }}
+      tickPress={tickPress}
     />
   );
 });

@@ -28,6 +28,13 @@ export interface LiveField {
   settle: () => boolean;
 }
 
+const shownFields = new Set<LiveField['settle']>();
+
+/** Call it before acting on a line: on a phone, a tap elsewhere leaves the cursor in a box and its text unsaved. */
+export function settleLiveFields(): boolean {
+  return [...shownFields].map((settle) => settle()).every(Boolean);
+}
+
 /** A number with no Save button. It is stored when the typing ends, never halfway: 0.085 must not leave 0.08. */
 export function useLiveField<T extends DecimalText | null>({
   stored,
@@ -60,6 +67,11 @@ export function useLiveField<T extends DecimalText | null>({
     setError(problem);
     return problem === undefined;
   };
+
+  useEffect(() => {
+    shownFields.add(settle);
+    return () => void shownFields.delete(settle);
+  });
 
   // On a phone, paging or closing does not blur the box first.
   const saveOnLeaving = useEffectEvent(() => {

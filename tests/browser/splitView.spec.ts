@@ -104,3 +104,15 @@ test('an open completion says so when its project is completed from another tab'
   await expect(app.text('This project has been completed')).toBeVisible();
   await expect(app.button('Confirm')).toBeHidden();
 });
+
+for (const press of ['click', 'tap'] as const) {
+  test(`a ${press} on the list's tick keeps the quantity that was typed beside it`, async ({ app }) => {
+    await startShopping(app, SHELF);
+    await app.press(`View photo of ${SCREW}`);
+    await app.field('Bought quantity').fill('100');
+    await app.checkbox(`Bought ${SCREW}`)[press]();
+
+    await app.press('Add bought to inventory');
+    await expect(app.text(`Added 100 pcs of ${SCREW}`)).toBeVisible();
+  });
+}

@@ -4,7 +4,7 @@ import { isClamped, isToolAsPrefilled, usageOf } from '@/domain/projects/complet
 import { addMaterial } from '@/domain/projects/materials';
 import { deleteProject } from '@/domain/projects/projects';
 import { previewReopen, reopenProject } from '@/domain/projects/reopen';
-import { toggleTick } from '@/domain/shopping/ticks';
+import { setTicked } from '@/domain/shopping/ticks';
 import { selectMaterials, selectProject, selectSummary } from '@/redux/selectors/projects';
 import { anItem, aProject } from '../support/rows';
 import { need, startCompeting, startNeeding, startNeedingTwo } from './support/scenes';
@@ -24,7 +24,7 @@ describe('before completing', () => {
 
   it('counts a ticked purchase as stock', async () => {
     const app = await startNeeding('5', { quantity: '2' });
-    await app.do(toggleTick('item'));
+    await app.do(setTicked('item', true));
 
     expect(usagesIn(app, '5').map(isClamped)).toEqual([false]);
   });

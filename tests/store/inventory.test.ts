@@ -7,7 +7,7 @@ import {
   projectsNeeding,
 } from '@/domain/inventory/items';
 import { adjustStock } from '@/domain/inventory/stock';
-import { toggleTick } from '@/domain/shopping/ticks';
+import { setTicked } from '@/domain/shopping/ticks';
 import { selectOtherSizes, selectShelf } from '@/redux/selectors/inventory';
 import { selectSummary } from '@/redux/selectors/projects';
 import { filtered } from '@/redux/slices/filters';
@@ -124,7 +124,7 @@ describe('deleting an item', () => {
 
   it('takes its tick and the rows of Planning projects along, also of hidden ones', async () => {
     const app = await startNeeding('5', {}, { status: 'planning' });
-    await app.do(toggleTick('item'));
+    await app.do(setTicked('item', true));
     await app.includePlanning(false);
     expect(projectsNeeding('item', app.records, 'planning')).toMatchObject([{ id: 'project' }]);
     await app.do(deleteItem('item'));

@@ -3,7 +3,7 @@ import { adjustStock } from '@/domain/inventory/stock';
 import { addMaterial } from '@/domain/projects/materials';
 import { reopenProject } from '@/domain/projects/reopen';
 import { restock } from '@/domain/shopping/restock';
-import { adjustBought, toggleTick } from '@/domain/shopping/ticks';
+import { adjustBought, setTicked } from '@/domain/shopping/ticks';
 import { selectEstimate } from '@/redux/selectors/shopping';
 import { itemFields, startCompeting, startNeeding, startNeedingTwo } from './support/scenes';
 
@@ -32,12 +32,12 @@ describe('99,999 bounds a stored quantity, and the refusal names the item', () =
   it('on ticking a larger shortfall', async () => {
     const app = await startCompeting('99999', {});
 
-    expect(await app.refusalOf(toggleTick('item'))).toMatchObject(OVER_LIMIT);
+    expect(await app.refusalOf(setTicked('item', true))).toMatchObject(OVER_LIMIT);
   });
 
   it('on restocking and on completing, which then take in no other purchase either', async () => {
     const app = await startNeedingTwo({ quantity: '1' }, {});
-    await app.do(toggleTick('glue'));
+    await app.do(setTicked('glue', true));
     await app.do(adjustBought('item', 'set', '99999'));
 
     expect(await app.refusalOf(restock('listed'))).toMatchObject(OVER_LIMIT);

@@ -3,7 +3,7 @@ import { adjustStock } from '@/domain/inventory/stock';
 import { setRequired } from '@/domain/projects/materials';
 import { deleteProject } from '@/domain/projects/projects';
 import { dismissStranded, restock, undoRestock } from '@/domain/shopping/restock';
-import { adjustBought, setTicked, toggleTick } from '@/domain/shopping/ticks';
+import { adjustBought, setTicked } from '@/domain/shopping/ticks';
 import { selectLine, selectStranded } from '@/redux/selectors/shopping';
 import { startNeeding, startNeedingTwo } from './support/scenes';
 import { startOn } from './support/testApp';
@@ -12,7 +12,7 @@ import type { TestApp } from './support/testApp';
 /** 2 in stock, 5 needed by a Planning project, and the missing 3 ticked. */
 async function startTicked() {
   const app = await startNeeding('5', { quantity: '2', unitPrice: '10' }, { status: 'planning' });
-  await app.do(toggleTick('item'));
+  await app.do(setTicked('item', true));
   return app;
 }
 
@@ -35,7 +35,7 @@ describe('a tick', () => {
   it('forgets that quantity when it is unticked', async () => {
     const app = await startTicked();
     await app.do(adjustBought('item', 'add', '1'));
-    await app.do(toggleTick('item'));
+    await app.do(setTicked('item', false));
 
     expect([app.ticked, app.toBuy]).toEqual([{}, { item: '3' }]);
   });
@@ -57,7 +57,7 @@ describe('a tick', () => {
   it('needs a line', async () => {
     const app = await startNeeding('2', { quantity: '2' });
 
-    expect(await app.refusalOf(toggleTick('item'))).toEqual({ kind: 'not-on-list' });
+    expect(await app.refusalOf(setTicked('item', true))).toEqual({ kind: 'not-on-list' });
   });
 });
 
@@ -101,7 +101,7 @@ describe('Undo', () => {
     const app = await startTicked();
     await app.do(adjustBought('item', 'set', '1'));
     const receipt = await app.do(restock('listed'));
-    await app.do(toggleTick('item'));
+    await app.do(setTicked('item', true));
     await app.do(undoRestock(receipt));
 
     expect([app.stock(), app.ticked]).toEqual(['2', { item: '3' }]);
@@ -109,7 +109,7 @@ describe('Undo', () => {
 
   it('is refused whole if one item now has less than was added', async () => {
     const app = await startNeedingTwo({ quantity: '2' }, { quantity: '2' });
-    for (const itemId of ['item', 'glue']) await app.do(toggleTick(itemId));
+    for (const itemId of ['item', 'glue']) await app.do(setTicked(itemId, true));
     const receipt = await app.do(restock('listed'));
     await app.do(adjustStock('glue', 'set', '2.999'));
 

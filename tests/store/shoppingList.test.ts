@@ -1,7 +1,7 @@
 import { editItem } from '@/domain/inventory/items';
 import { adjustStock } from '@/domain/inventory/stock';
 import { competitionFor, ownShortfall } from '@/domain/projects/materials';
-import { toggleTick } from '@/domain/shopping/ticks';
+import { setTicked } from '@/domain/shopping/ticks';
 import { selectMaterials, selectReadiness } from '@/redux/selectors/projects';
 import { selectEstimate, selectLineCountWithPlanning, selectLines } from '@/redux/selectors/shopping';
 import { anItem, aProject } from '../support/rows';
@@ -100,7 +100,7 @@ describe('the order', () => {
   it('is not moved by a tick, which replaces only its own line', async () => {
     const app = await startInAisles();
     const before = selectLines(app.state);
-    await app.do(toggleTick('small-bolt'));
+    await app.do(setTicked('small-bolt', true));
     const after = selectLines(app.state);
 
     expect(after.map(({ item }) => item)).toEqual(AISLES);

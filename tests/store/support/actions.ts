@@ -11,7 +11,7 @@ import { CATEGORIES } from '@/domain/records';
 import type { DecimalText, TableName } from '@/domain/records';
 import { dismissStranded, restock, undoRestock } from '@/domain/shopping/restock';
 import type { Purchase, TickPlace } from '@/domain/shopping/restock';
-import { adjustBought, setTicked, toggleTick } from '@/domain/shopping/ticks';
+import { adjustBought, setTicked } from '@/domain/shopping/ticks';
 import { changeSettings, keepDraft } from '@/redux/writes';
 import { itemFields, projectFields } from './scenes';
 import type { TestApp } from './testApp';
@@ -103,7 +103,7 @@ export const ACTIONS = {
     app.attempt(deleteProgressPhoto(idIn('progressPhotos', app, nth))),
 
   'tick a line': (app, { nth }) => app.attempt(setTicked(listedId(app, nth), true)),
-  'toggle a tick': (app, { nth }) => app.attempt(toggleTick(listedId(app, nth))),
+  'untick a line': (app, { nth }) => app.attempt(setTicked(idIn('ticks', app, nth), false)),
   'change a bought quantity': (app, { nth, how, quantity }) =>
     app.attempt(adjustBought(listedId(app, nth), how, quantity)),
   restock: (app) => restockAt('listed', app),
