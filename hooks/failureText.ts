@@ -1,4 +1,4 @@
-import { nameAndSize, titlesOf } from '@/components/feedback/names';
+import { nameAndSize, sentence, titlesOf } from '@/components/feedback/names';
 import type { NumberText } from '@/components/feedback/numberText';
 import { MOST_QUANTITY } from '@/domain/numbers/read';
 import type { Failure } from '@/redux/writes';
@@ -21,13 +21,15 @@ export function failureText(failure: Failure, numbers: NumberText): string {
     case 'materials-changed':
       return 'Its materials have just changed. Check them and try again.';
     case 'over-limit':
-      return `${nameAndSize(failure.item)} would be over the limit of ${numbers.amount(MOST_QUANTITY, failure.item.unit)}.`;
+      return sentence(
+        `${nameAndSize(failure.item)} would be over the limit of ${numbers.amount(MOST_QUANTITY, failure.item.unit)}`,
+      );
     case 'already-used':
       return `There is now less of ${nameAndSize(failure.item)} than was added.`;
     case 'other-unit':
-      return `${nameAndSize(failure.item)} is counted in ${failure.item.unit}.`;
+      return sentence(`${nameAndSize(failure.item)} is counted in ${failure.item.unit}`);
     case 'twin':
-      return `You already have ${nameAndSize(failure.twin)}.`;
+      return sentence(`You already have ${nameAndSize(failure.twin)}`);
     case 'needed-by-active':
       return `${nameAndSize(failure.item)} is needed by ${titlesOf(failure.projects)}.`;
   }

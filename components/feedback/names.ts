@@ -25,6 +25,11 @@ export function titlesOf(projects: readonly { title: string }[]): string {
   return projects.map((project) => project.title).join(', ');
 }
 
+/** With one full stop, also where a size such as "12 ft." ends it. */
+export function sentence(text: string): string {
+  return text.endsWith('.') ? text : `${text}.`;
+}
+
 export function countOf(count: number, noun: string, plural = `${noun}s`): string {
   return `${count} ${count === 1 ? noun : plural}`;
 }

@@ -45,8 +45,8 @@ export function ItemEditorScreen({ navigation, route: { params } }: ScreenProps<
   const saveAndLeave = useOneAtATime(async () => {
     const item = await save();
     if (!item) return;
-    // A new item may be out of sight, behind a filter or far down the list.
-    editor.tellSaved(itemId || forProjectId ? undefined : 'Item added');
+    // A new item may be out of sight, behind a filter or the item that it was copied from.
+    editor.tellSaved(itemId || forProjectId ? undefined : `Added ${nameAndSize(item)}`);
     editor.leave();
     if (forProjectId) await askRequired(forProjectId, item);
   });

@@ -22,9 +22,13 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
   const need = useAppSelector(
     ({ records, settings }) => demandFor(item.id, records, settings.includePlanning).need,
   );
-  const leavesOutPlanning = useAppSelector(({ records }) => demandFor(item.id, records, true).need !== need);
+  const needWithPlanning = useAppSelector(({ records }) => demandFor(item.id, records, true).need);
   const tick = useAppSelector(({ records }) => records.ticks.get(item.id));
   const inStock = numbers.amount(item.quantity, item.unit);
+
+  const fateOfTick = exceeds(needWithPlanning, item.quantity)
+    ? 'Raising the stock until nothing is short clears the tick.'
+    : 'Nothing is short any more, so add or dismiss it in Shopping, and not by hand here.';
 
   const adjust = (): Promise<unknown> =>
     showSheet<true>(nameAndSize(item), (close) => <AdjustStock item={item} close={close} />);
@@ -49,7 +53,7 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
       </Stepper>
       <View className="flex-row flex-wrap justify-evenly gap-x-3 pt-1">
         <Figure
-          label={leavesOutPlanning ? 'Needed, without Planning' : 'Needed'}
+          label={need === needWithPlanning ? 'Needed' : 'Needed, without Planning'}
           value={numbers.amount(need, item.unit)}
           align="center"
         />
@@ -73,7 +77,7 @@ export function StockPanel({ item }: { item: Item }): ReactNode {
           look="note"
           tone="amber"
           className="pt-1 text-center"
-        >{`${numbers.amount(tick.boughtQty, item.unit)} ticked as bought, and not added yet. Raising the stock until nothing is short clears the tick.`}</Txt>
+        >{`${numbers.amount(tick.boughtQty, item.unit)} ticked as bought, and not added yet. ${fateOfTick}`}</Txt>
       )}
     </View>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Choice } from '@/components/controls/Choice';
 import type { Project } from '@/domain/records';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { CostSummary } from './completion/CostSummary';
 import { Materials } from './materials/Materials';
 import { Overview } from './Overview';
@@ -18,6 +19,7 @@ export function ProjectParts({ project, firstPart }: { project: Project; firstPa
   const newStep = useState('');
   const projectId = project.id;
   const isOpen = project.status !== 'completed';
+  useLeaveGuard(newStep[0].trim() !== '');
   return (
     <>
       <View className="px-gutter pt-1">

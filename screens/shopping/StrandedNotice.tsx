@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/Button';
-import { quantitiesText } from '@/components/feedback/names';
+import { quantitiesText, sentence } from '@/components/feedback/names';
 import { Notice } from '@/components/feedback/Notice';
 import { useNumberText } from '@/components/feedback/numberText';
 import { dismissStranded } from '@/domain/shopping/restock';
@@ -20,7 +20,11 @@ export function StrandedNotice(): ReactNode {
 
   return (
     <View className="py-2">
-      <Notice message={`Ticked as bought, but no longer on the list: ${quantitiesText(stranded, numbers)}.`}>
+      <Notice
+        message={sentence(
+          `Ticked as bought, but no longer on the list: ${quantitiesText(stranded, numbers)}`,
+        )}
+      >
         <Button label="Dismiss" onPress={() => write('dismiss the ticks', dismissStranded())} />
         <Button label="Add to inventory" kind="solid" onPress={() => restock('stranded')} />
       </Notice>

@@ -175,3 +175,28 @@ describe('with a target and a progress photo', () => {
     expect(await app.photos.list()).toEqual([]);
   });
 });
+
+describe('a half-typed step', () => {
+  async function typeStep() {
+    await launchInProject({}, 'Steps');
+    await fill({ 'New step': 'Sand the' });
+  }
+
+  test('is not dropped without a question', async () => {
+    await typeStep();
+    await tap('Back', 'Cancel');
+    expect(box('New step')).toHaveDisplayValue('Sand the');
+  });
+
+  test('does not hold up deleting its project', async () => {
+    await typeStep();
+    await tap('Delete', 'Delete');
+    expectText('Plan your first project');
+  });
+});
+
+test('a size that ends in a full stop gets no second one', async () => {
+  await launchInProject({ ...shortOfBoards, items: [{ ...board, size: '12 ft.' }] });
+  await tap('Complete', 'Confirm', 'Reopen');
+  expectText(/of Pine board 1x4 12 ft\.$/);
+});

@@ -5,7 +5,7 @@ import { TotalFigure } from '@/components/cards/TotalFigure';
 import { Button } from '@/components/controls/Button';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { InlineError } from '@/components/feedback/InlineError';
-import { countOf, nameAndSize, quantitiesText, someOf } from '@/components/feedback/names';
+import { countOf, nameAndSize, quantitiesText, sentence, someOf } from '@/components/feedback/names';
 import { Notice } from '@/components/feedback/Notice';
 import { useNumberText } from '@/components/feedback/numberText';
 import { toast } from '@/components/feedback/toasts';
@@ -56,7 +56,7 @@ export function CompletionScreen({ navigation, route }: ScreenProps<'Completion'
   const clamped = usages.filter(isClamped).length;
 
   const confirm = async (): Promise<void> => {
-    if (unread.length > 0) return setFailure(`Correct the used quantity of ${someOf(unread)}.`);
+    if (unread.length > 0) return setFailure(sentence(`Correct the used quantity of ${someOf(unread)}`));
     const quantities = !guard.hasLeft() && (await settleTools(usages));
     if (!quantities) return;
 

@@ -1,4 +1,4 @@
-import { nameAndSize, quantitiesText } from '@/components/feedback/names';
+import { nameAndSize, quantitiesText, sentence } from '@/components/feedback/names';
 import { useNumberText } from '@/components/feedback/numberText';
 import { ask } from '@/components/sheets/ask';
 import { previewReopen, reopenProject } from '@/domain/projects/reopen';
@@ -16,18 +16,21 @@ export function useReopen(): (project: Project) => Promise<void> {
   return async (project) => {
     const { restored, otherUnit, deleted } = previewReopen(project.id, store.getState().records);
     const paragraphs = [
-      'It becomes Active again, and its cost is cleared.',
+      'It becomes Active again, and its cost is cleared',
       restored.length > 0
-        ? `Back to stock: ${quantitiesText(restored, numbers, MOST_NAMED)}.`
-        : 'Nothing goes back to stock.',
+        ? `Back to stock: ${quantitiesText(restored, numbers, MOST_NAMED)}`
+        : 'Nothing goes back to stock',
       otherUnit.length > 0 &&
-        `Not restored, because the unit has changed: ${otherUnit.map(nameAndSize).join(', ')}.`,
-      deleted.length > 0 && `Dropped, because the item was deleted: ${deleted.map(nameAndSize).join(', ')}.`,
+        `Not restored, because the unit has changed: ${otherUnit.map(nameAndSize).join(', ')}`,
+      deleted.length > 0 && `Dropped, because the item was deleted: ${deleted.map(nameAndSize).join(', ')}`,
     ];
     const answer = await ask({
       title: `Reopen ${project.title}?`,
       icon: 'rotate-ccw',
-      message: paragraphs.filter(Boolean).join('\n\n'),
+      message: paragraphs
+        .filter((text) => text !== false)
+        .map(sentence)
+        .join('\n\n'),
       answers: ['Reopen'],
     });
     if (answer) await write('reopen the project', reopenProject(project.id));
