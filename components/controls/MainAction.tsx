@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsShort } from '../layout/SplitView';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { PressSpring } from './PressSpring';
@@ -12,13 +13,17 @@ interface Props {
   icon: IconName;
   onPress: () => unknown;
   disabled?: boolean;
+  /** Its icon alone would not say what it does. */
+  needsLabel?: boolean;
 }
 
 /** The one black capsule that floats over the foot of a list. */
-export function MainAction({ label, icon, onPress, disabled }: Props): ReactNode {
+export function MainAction({ label, icon, onPress, disabled, needsLabel }: Props): ReactNode {
   const press = useOneAtATime(onPress);
+  // On a phone on its side, the whole capsule would hide half of the list.
+  const isRound = useIsShort() && !needsLabel;
   return (
-    <View className="absolute inset-x-gutter bottom-3 rounded-full bg-page">
+    <View className={`absolute bottom-3 rounded-full bg-page ${isRound ? 'right-gutter' : 'inset-x-gutter'}`}>
       <PressSpring to={0.95}>
         {(trigger) => (
           <Touchable
@@ -29,9 +34,11 @@ export function MainAction({ label, icon, onPress, disabled }: Props): ReactNode
             {...trigger}
           >
             <Icon name={icon} tone="on-action" />
-            <Txt look="name" tone="on-action" className="shrink text-center" maxFontSizeMultiplier={1.5}>
-              {label}
-            </Txt>
+            {!isRound && (
+              <Txt look="name" tone="on-action" className="shrink text-center" maxFontSizeMultiplier={1.5}>
+                {label}
+              </Txt>
+            )}
           </Touchable>
         )}
       </PressSpring>

@@ -71,6 +71,7 @@ export function ShoppingScreen({ open, selectedId }: ListProps): ReactNode {
         <MainAction
           label="Add bought to inventory"
           icon="check"
+          needsLabel
           disabled={ticked === 0}
           onPress={() => restock('listed')}
         />
