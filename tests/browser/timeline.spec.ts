@@ -1,5 +1,5 @@
 import { aProgressPhoto, aProject, aStep } from '../support/rows';
-import { save } from './support/actions';
+import { openChooser, save, takePhoto } from './support/actions';
 import { expect, test } from './support/app';
 import { namesFromTop, photoFiles, sheetButton, startInProject } from './support/places';
 
@@ -71,4 +71,17 @@ test('the overview has the target beside the latest photo, and the percent', asy
 
   await app.press('View latest photo');
   await expect(app.role('img', 'Boards')).toBeVisible();
+});
+
+test('a caption survives a restart while the picker is open', async ({ app }) => {
+  await startInProject(app, BUILD, 'Photos');
+  await app.press('Add photo');
+  await app.field('Caption').fill('First coat');
+  await openChooser(app);
+  await app.restart();
+
+  await expect(app.field('Caption')).toHaveValue('First coat');
+  await takePhoto(app);
+  await save(app);
+  await expect(app.card('View photo: First coat')).toBeVisible();
 });
