@@ -63,6 +63,9 @@ function overflowing(page: Page) {
     });
 }
 
+/** It waits, because a photo that is sliding in sticks out for a moment. */
+const expectToFit = (page: Page, stop: string) => expect.poll(() => overflowing(page), stop).toEqual([]);
+
 for (const [device, viewport] of Object.entries(WINDOWS)) {
   test.describe(`on ${device}`, () => {
     test.use({ device: { viewport, args: ['--deny-permission-prompts'] } });
@@ -80,7 +83,7 @@ for (const [device, viewport] of Object.entries(WINDOWS)) {
             expect.soft(await axeViolations(page), `${stop}, ${colorScheme}`).toEqual([]);
           }
           expect.soft(await smallControls(page), stop).toEqual([]);
-          expect.soft(await overflowing(page), stop).toEqual([]);
+          await expectToFit(page, stop);
         });
       });
     }
@@ -99,6 +102,6 @@ for (const part of ['inventory', 'shopping'] as const) {
     await holdToasts(app);
     await app.seed(CROWDED_WORKSHOP);
     await app.page.addStyleTag({ content: DOUBLE_TEXT });
-    await TOURS[part](app, async (stop) => expect.soft(await overflowing(app.page), stop).toEqual([]));
+    await TOURS[part](app, (stop) => expectToFit(app.page, stop));
   });
 }
