@@ -1,36 +1,34 @@
-import { nameAndSize, sentence, titlesOf } from '@/components/feedback/names';
+import { nameAndSize, titlesOf } from '@/components/feedback/names';
 import type { NumberText } from '@/components/feedback/numberText';
 import { MOST_QUANTITY } from '@/domain/numbers/read';
 import type { Failure } from '@/redux/writes';
 
-/** Why an action did not happen, as a sentence. */
+/** Why an action did not happen, without the last full stop. */
 export function failureText(failure: Failure, numbers: NumberText): string {
   switch (failure.kind) {
     case 'not-stored':
       return failure.fault === 'full'
-        ? 'There is not enough space on this device.'
-        : 'The storage did not take it, and nothing has changed. Try again.';
+        ? 'There is not enough space on this device'
+        : 'The storage did not take it, and nothing has changed. Try again';
     case 'gone':
-      return 'It has been deleted.';
+      return 'It has been deleted';
     case 'read-only':
-      return 'The project is completed. Reopen it first.';
+      return 'The project is completed. Reopen it first';
     case 'not-completed':
-      return 'The project is open already.';
+      return 'The project is open already';
     case 'not-on-list':
-      return 'It is no longer on the shopping list.';
+      return 'It is no longer on the shopping list';
     case 'materials-changed':
-      return 'Its materials have just changed. Check them and try again.';
+      return 'Its materials have just changed. Check them and try again';
     case 'over-limit':
-      return sentence(
-        `${nameAndSize(failure.item)} would be over the limit of ${numbers.amount(MOST_QUANTITY, failure.item.unit)}`,
-      );
+      return `${nameAndSize(failure.item)} would be over the limit of ${numbers.amount(MOST_QUANTITY, failure.item.unit)}`;
     case 'already-used':
-      return `There is now less of ${nameAndSize(failure.item)} than was added.`;
+      return `There is now less of ${nameAndSize(failure.item)} than was added`;
     case 'other-unit':
-      return sentence(`${nameAndSize(failure.item)} is counted in ${failure.item.unit}`);
+      return `${nameAndSize(failure.item)} is counted in ${failure.item.unit}`;
     case 'twin':
-      return sentence(`You already have ${nameAndSize(failure.twin)}`);
+      return `You already have ${nameAndSize(failure.twin)}`;
     case 'needed-by-active':
-      return `${nameAndSize(failure.item)} is needed by ${titlesOf(failure.projects)}.`;
+      return `${nameAndSize(failure.item)} is needed by ${titlesOf(failure.projects)}`;
   }
 }

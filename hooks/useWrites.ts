@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { sentence } from '@/components/feedback/names';
 import { useNumberText } from '@/components/feedback/numberText';
 import { toast } from '@/components/feedback/toasts';
 import type { Intent } from '@/domain/intent';
@@ -25,7 +26,7 @@ export function useWrites(): Writes {
   const numbers = useNumberText();
   return useMemo(() => {
     const messageOf: Writes['messageOf'] = (aim, outcome) =>
-      outcome.ok ? undefined : `Could not ${aim}. ${failureText(outcome.failure, numbers)}`;
+      outcome.ok ? undefined : sentence(`Could not ${aim}. ${failureText(outcome.failure, numbers)}`);
 
     function told<T>(aim: string, outcome: Outcome<T>): Outcome<T> {
       const message = messageOf(aim, outcome);
