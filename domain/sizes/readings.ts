@@ -3,8 +3,7 @@ const MAYBE_THOUSANDS = /(^|[^\d.,/-])([1-9]) (?=\d{3}(?![\d.,/]))/g;
 const LIKELY_THOUSANDS = /(^|[^x\d] |\d\d ?x ?|x ?\d+ )([1-9]) (?=\d{3} ?(?:m|x|$))/g;
 // Elsewhere a fraction belongs to the number before it, but this is the standard sheet and its thickness.
 const SHEET_BEFORE_FRACTION = /((?:^|[^x\d] )4 ?x ?8) (?=\d+\/)/g;
-const THREAD_PITCH = /((?:\d\/\d+"?|#\d+) ?- ?\d+|m\d+ ?[-x] ?\d\.\d+)(?= ?x)/;
-const PITCH_ALONE = / ?[-x] ?[\d.]+$/;
+const THREAD_PITCH = /(?:(\d\/\d+"?|#\d+) ?- ?\d+|(m\d+) ?[-x] ?\d\.\d+)(?= ?x)/;
 const CROSS_SECTION = /\d[\d./]*"? ?x ?\d[\d./]*/;
 
 function reread(plain: string, thousands: RegExp): string {
@@ -24,7 +23,8 @@ export function otherReadings(plain: string): string[] {
 
 /** What a store would call it: M8-1.25 x 30 without its pitch, or a 2x4 of 8 ft as 2x4x8 ft. */
 export function looseSize(name: string, size: string): string | undefined {
-  if (THREAD_PITCH.test(size)) return size.replace(THREAD_PITCH, (thread) => thread.replace(PITCH_ALONE, ''));
+  const withoutPitch = size.replace(THREAD_PITCH, '$1$2');
+  if (withoutPitch !== size) return withoutPitch;
   const section = CROSS_SECTION.exec(name)?.[0];
   return section && /^\d[^x]*$/.test(size) ? `${section}x${size}` : undefined;
 }
