@@ -77,7 +77,7 @@ describe.each(['ios', 'android'] as const)('on %s', (platform) => {
     expect(await storedPicture(path, 'full')).toMatchObject({ width: 2048 });
   });
 
-  it('lists a save that was interrupted, so that it can be removed', async () => {
+  it('lists a thumbnail whose photo is gone, so that it can be removed', async () => {
     picture('documents/photos/thumbnail-interrupted.jpg');
 
     expect(await store.list()).toEqual(['interrupted.jpg']);
